@@ -1,0 +1,5 @@
+import type { ProblemTable } from '../contract/commonProblems';
+
+export const mediaProblems = {} as const satisfies ProblemTable;
+
+export const mediaApi = {};

@@ -1,0 +1,4 @@
+export * from './mushaf';
+export * from './passage';
+export * from './spans';
+export * from './surahSearch';
