@@ -1,0 +1,47 @@
+import compression from 'compression';
+import cors from 'cors';
+import express, { type Express, type RequestHandler } from 'express';
+import helmet from 'helmet';
+import morgan from 'morgan';
+import { WEB_DIR } from './paths';
+import type { Services } from './lib/call';
+import { Refusal } from './lib/refusal';
+import { answerErrors } from './middleware/errors';
+import { webApp } from './middleware/webApp';
+import { ROUTES } from './routes';
+import { mount } from './routes/route';
+
+const CONTENT_POLICY = {
+  imgSrc: ["'self'", 'data:', 'blob:'],
+  connectSrc: ["'self'", 'data:', 'blob:'],
+  // The demo may be opened over plain HTTP from a phone.
+  upgradeInsecureRequests: null,
+};
+
+/** Logs refusals and faults by the route's pattern: a path or query could hold a name or a code. */
+function logFailures(log: Services['log']): RequestHandler {
+  return morgan<express.Request, express.Response>(
+    (_tokens, request, { statusCode }) =>
+      `${request.method} ${request.route?.path ?? '?'} ${statusCode}`,
+    {
+      skip: (_request, response) => response.statusCode < 400,
+      stream: { write: (line) => log(line.trim()) },
+    },
+  );
+}
+
+/** `before` is the demo's place to add its switch. */
+export function createApp(services: Services, before?: RequestHandler): Express {
+  const app = express().disable('x-powered-by').disable('etag');
+  app.use(helmet({ contentSecurityPolicy: { directives: CONTENT_POLICY } }));
+  // Sessions travel in a header, never a cookie, so another origin has nothing to ride on.
+  app.use(cors({ exposedHeaders: ['ETag', 'Content-Disposition'], maxAge: 86_400 }));
+  app.use(compression(), logFailures(services.log));
+  if (before) app.use(before);
+  mount(app, services, ROUTES);
+  app.get('/', (_request, response) => response.redirect('/app/'));
+  app.use('/app', webApp(WEB_DIR));
+  app.use((_request, _response, next) => next(new Refusal('not_found')));
+  app.use(answerErrors(services.log));
+  return app;
+}

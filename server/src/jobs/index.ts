@@ -1,0 +1,14 @@
+import { deliveryJob } from './delivery';
+import { mediaJobs } from './media';
+import { operationsJobs } from './operations';
+import { permitsJobs } from './permits';
+import type { Job } from './schedule';
+import { upkeepJobs } from './upkeep';
+
+export const JOBS: Job[] = [
+  deliveryJob,
+  ...upkeepJobs,
+  ...permitsJobs,
+  ...mediaJobs,
+  ...operationsJobs,
+];

@@ -1,0 +1,34 @@
+import type { Endpoint } from '@pondok/core';
+import type { Request, Response } from 'express';
+import { Download, Repeated } from '../lib/call';
+import { fingerprint } from '../lib/secrets';
+
+export function sendJson(response: Response, status: number, json: string): void {
+  response.statusCode = status;
+  response.setHeader('Content-Type', 'application/json; charset=utf-8');
+  response.end(json);
+}
+
+export function sendAnswer(
+  request: Request,
+  response: Response,
+  target: Endpoint,
+  answer: unknown,
+): void {
+  // Nothing stays in a browser's cache after sign-out; the app keeps the ETags itself.
+  response.setHeader('Cache-Control', 'no-store');
+  if (answer === undefined) return void response.status(204).end();
+  if (answer instanceof Download) {
+    if (answer.options.name) response.attachment(answer.options.name);
+    return void response.type(answer.options.type ?? target.download!).end(answer.bytes);
+  }
+  if (answer instanceof Repeated) return sendJson(response, 200, JSON.stringify(answer.value));
+  const json = JSON.stringify(answer);
+  if (target.method === 'GET') {
+    const etag = `W/"${fingerprint(json).slice(0, 22)}"`;
+    response.setHeader('ETag', etag);
+    // Not `request.fresh`: fetch adds "no-cache" to a request that sets this header by hand.
+    if (request.headers['if-none-match'] === etag) return void response.status(304).end();
+  }
+  sendJson(response, target.creates ? 201 : 200, json);
+}

@@ -1,0 +1,3 @@
+import { statements } from './statements';
+
+export const media = statements(``);

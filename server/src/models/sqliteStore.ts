@@ -1,0 +1,34 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely } from 'kysely';
+import { groupCommit } from './groupCommit';
+import { sqliteDialect } from './sqliteDialect';
+import type { Store, Tx } from './store';
+import type { Tables } from './tables';
+
+export const IN_MEMORY = ':memory:';
+
+export function openSqliteStore(file: string): Store {
+  const writing = new Sqlite(file);
+  writing.pragma('journal_mode = WAL');
+  writing.pragma('synchronous = FULL');
+  writing.pragma('foreign_keys = ON');
+  // Erased text must not linger in freed pages.
+  writing.pragma('secure_delete = ON');
+  // Savepoint journals stay off the disk.
+  writing.pragma('temp_store = MEMORY');
+  // A second connection sees only what is committed; a database in memory can have just one.
+  const reading = file === IN_MEMORY ? writing : new Sqlite(file, { readonly: true });
+  const writer = new Kysely<Tables>({ dialect: sqliteDialect(writing) });
+  const queue = groupCommit(writing);
+  return {
+    engine: 'sqlite',
+    db: new Kysely<Tables>({ dialect: sqliteDialect(reading) }),
+    write: (work) => queue.inTransaction(() => work(writer as Tx)),
+    alone: (work) => queue.alone(() => work(writer)),
+    close: () =>
+      queue.alone(async () => {
+        reading.close();
+        writing.close();
+      }),
+  };
+}
