@@ -6,3 +6,5 @@ export const billsProblems = {} as const satisfies ProblemTable;
 export const billsApi = {};
 
 export const billsAttentionSchema = z.object({ proofsWaiting: z.int() });
+
+export * from './kinds';
