@@ -1,1 +1,15 @@
-export type PocketTables = object;
+export interface PocketTransactionRow {
+  id: string;
+  studentId: string;
+  direction: 'in' | 'out';
+  amount: number;
+  note: string;
+  /** The mistaken entry that this opposite one undoes. */
+  reversesId: string | null;
+  createdBy: string;
+  createdAt: string;
+}
+
+export interface PocketTables {
+  pocketTransactions: PocketTransactionRow;
+}
