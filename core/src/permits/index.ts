@@ -1,8 +1,4 @@
-import { z } from 'zod';
-import type { ProblemTable } from '../contract/commonProblems';
-
-export const permitsProblems = {} as const satisfies ProblemTable;
-
-export const permitsApi = {};
-
-export const permitsAttentionSchema = z.object({ pending: z.int(), late: z.int() });
+export * from './api';
+export * from './schemas';
+export * from './states';
+export * from './times';
