@@ -1,5 +1,2 @@
-import type { ProblemTable } from '../contract/commonProblems';
-
-export const rosterImportProblems = {} as const satisfies ProblemTable;
-
-export const rosterImportApi = {};
+export * from './api';
+export * from './headings';
