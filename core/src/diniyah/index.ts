@@ -1,5 +1,3 @@
-import type { ProblemTable } from '../contract/commonProblems';
-
-export const diniyahProblems = {} as const satisfies ProblemTable;
-
-export const diniyahApi = {};
+export * from './api';
+export * from './attendance';
+export * from './grades';

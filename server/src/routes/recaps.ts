@@ -1,3 +1,9 @@
-import type { Route } from './route';
+import { api } from '@pondok/core';
+import { getAttendanceRecap, getRecitationRecap } from '../controllers/recaps';
+import { studentInFilter } from '../middleware/access';
+import { route, type Route } from './route';
 
-export const recapsRoutes: Route[] = [];
+export const recapsRoutes: Route[] = [
+  route(api.getRecitationRecap, getRecitationRecap, studentInFilter),
+  route(api.getAttendanceRecap, getAttendanceRecap, studentInFilter),
+];

@@ -13,6 +13,6 @@ export const safekeeping = statements(`
     "returnedAt" text
   );
   create index items_by_student on "safekeepingItems" ("studentId", "receivedAt", id);
-  create index items_by_status on "safekeepingItems" (status, "receivedAt", id);
+  create index items_held on "safekeepingItems" ("receivedAt", id) where status = 'held';
   create index items_by_time on "safekeepingItems" ("receivedAt", id)
 `);

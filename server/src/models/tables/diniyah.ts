@@ -1,3 +1,5 @@
+import type { AttendanceMark } from '@pondok/core';
+
 export interface DiniyahSessionRow {
   id: string;
   classGroup: string;
@@ -16,7 +18,7 @@ export interface AttendanceRow {
   /** The session's date, repeated so that a month is counted from one index. */
   date: string;
   /** Null for a student who was in the class but was left unmarked. */
-  mark: 'present' | 'permitted' | 'sick' | 'absent' | null;
+  mark: AttendanceMark | null;
   markedBy: string;
   markedAt: string;
 }

@@ -1,7 +1,9 @@
+import type { PocketDirection } from '@pondok/core';
+
 export interface PocketTransactionRow {
   id: string;
   studentId: string;
-  direction: 'in' | 'out';
+  direction: PocketDirection;
   amount: number;
   note: string;
   /** The mistaken entry that this opposite one undoes. */

@@ -1,9 +1,11 @@
+import type { ItemStatus } from '@pondok/core';
+
 export interface SafekeepingItemRow {
   id: string;
   studentId: string;
   description: string;
   photoUrl: string | null;
-  status: 'held' | 'returned';
+  status: ItemStatus;
   receivedBy: string;
   receivedAt: string;
   returnedBy: string | null;
