@@ -15,6 +15,7 @@ const surahField = z.int().min(1).max(114);
 export const depositSchema = passageSchema.extend({
   id: z.string(),
   studentId: z.string(),
+  studentName: z.string(),
   type: z.enum(DEPOSIT_TYPES),
   juz: z.int(),
   endSurah: z.int().nullable(),

@@ -7,6 +7,7 @@ export const NOTIFICATION_KINDS = [
   'permit_requested',
   'permit_decided',
   'permit_late',
+  'permit_changed',
   'bill_issued',
   'payment_submitted',
   'payment_confirmed',

@@ -85,3 +85,21 @@ export function describePassage(passage: Passage): string {
   }
   return passage.ayahEnd === passage.ayahStart ? opening : `${opening}–${passage.ayahEnd}`;
 }
+
+/** Moves one end by an ayah, or gives null. The last ayah rolls over into the next surah, either way. */
+export function stepPassage(
+  passage: Passage,
+  end: 'ayahStart' | 'ayahEnd',
+  by: 1 | -1,
+  backward: boolean,
+): Passage | null {
+  const last = lastSurahOf(passage);
+  const onward = Math.sign(last - passage.surah) || (backward ? -1 : 1);
+  let stepped = { ...passage, [end]: passage[end] + by };
+  if (stepped.ayahEnd > surahNumbered(last).ayahs) {
+    stepped = { ...passage, endSurah: last + onward, ayahEnd: 1 };
+  } else if (stepped.ayahEnd < 1 && last !== passage.surah) {
+    stepped = { ...passage, endSurah: last - onward, ayahEnd: surahNumbered(last - onward).ayahs };
+  }
+  return SURAHS[lastSurahOf(stepped) - 1] && !strayAyahOf(stepped) ? passageOf(stepped) : null;
+}

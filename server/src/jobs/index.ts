@@ -1,4 +1,5 @@
 import { deliveryJob } from './delivery';
+import { erasureJobs } from './erasure';
 import { mediaJobs } from './media';
 import { operationsJobs } from './operations';
 import { permitsJobs } from './permits';
@@ -10,5 +11,6 @@ export const JOBS: Job[] = [
   ...upkeepJobs,
   ...permitsJobs,
   ...mediaJobs,
+  ...erasureJobs,
   ...operationsJobs,
 ];

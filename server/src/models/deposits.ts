@@ -5,13 +5,14 @@ import { prepared } from './prepared';
 import type { Db } from './store';
 import type { Tables } from './tables';
 import type { DepositRow } from './tables/foundation';
-import { nameOfUser } from './userNames';
+import { nameOfStudent, nameOfUser } from './userNames';
 
 export function selectDeposits(db: Db): SelectQueryBuilder<Tables, 'deposits', Deposit> {
   return db
     .selectFrom('deposits')
     .selectAll()
     .select([
+      nameOfStudent('deposits.studentId').$notNull().as('studentName'),
       nameOfUser('deposits.recordedBy').$notNull().as('recordedByName'),
       nameOfUser('deposits.voidedBy').as('voidedByName'),
     ]);

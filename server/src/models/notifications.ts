@@ -1,9 +1,10 @@
 import type { InboxItem, NotificationKind } from '@pondok/core';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import { chunksOf, groupBy } from '../lib/chunks';
 import { newId } from '../lib/ids';
 import type { Db, Tx } from './store';
 import type { Tables } from './tables';
+import { nameOfStudent } from './userNames';
 
 /** `family` is the accounts linked to the notice's student. */
 export type Audience = 'admin' | 'leader' | 'family';
@@ -97,11 +98,7 @@ export function selectInbox(db: Db): SelectQueryBuilder<Tables, 'notifications',
   return db
     .selectFrom('notifications')
     .select(['id', 'kind', 'studentId', 'subjectId', 'detail', 'createdAt', 'readAt'])
-    .select(
-      sql<string | null>`(select "fullName" from students where students.id = "studentId")`.as(
-        'studentName',
-      ),
-    );
+    .select(nameOfStudent('notifications.studentId').as('studentName'));
 }
 
 export function toInboxItem(row: InboxRow): InboxItem {

@@ -4,3 +4,7 @@ import { sql, type RawBuilder } from 'kysely';
 export function nameOfUser(idColumn: string): RawBuilder<string | null> {
   return sql`(select named."fullName" from users as named where named.id = ${sql.ref(idColumn)})`;
 }
+
+export function nameOfStudent(idColumn: string): RawBuilder<string | null> {
+  return sql`(select named."fullName" from students as named where named.id = ${sql.ref(idColumn)})`;
+}
