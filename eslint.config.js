@@ -39,9 +39,10 @@ export default defineConfig(
     },
   },
   {
-    files: ['mobile/*.js', 'mobile/test/**'],
+    files: ['mobile/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   forbidImports(['mobile/lib/**'], ['**/components/**', '**/screens/**', '**/navigation/*']),
   forbidImports(['mobile/components/**'], ['**/screens/**']),
   forbidImports(['core/src/**'], ['node:*', 'react', 'react-native']),

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useT } from '../../lib/i18n';
+import { useClassNames } from '../../lib/store/roster';
+import { Select } from '../ui/Input';
+import type { Option } from '../ui/Chips';
+
+export function useClassOptions(): Option<string>[] {
+  return useClassNames().map((name) => ({ value: name, label: name }));
+}
+
+/** For staff. Undefined is every class. */
+export function ClassFilter({
+  value,
+  onChange,
+}: {
+  value: string | undefined;
+  onChange: (classGroup: string | undefined) => void;
+}): ReactElement {
+  const t = useT();
+  const options = [{ value: '', label: t('allClasses') }, ...useClassOptions()];
+  return (
+    <Select
+      label={t('class')}
+      options={options}
+      value={value ?? ''}
+      onChange={(name) => onChange(name || undefined)}
+    />
+  );
+}

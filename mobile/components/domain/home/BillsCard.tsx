@@ -1,0 +1,6 @@
+import type { StudentHome } from '@pondok/core';
+import type { ReactElement } from 'react';
+
+export function BillsCard(_props: { studentId: string; home: StudentHome }): ReactElement | null {
+  return null;
+}

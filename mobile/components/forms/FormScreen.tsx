@@ -1,0 +1,61 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import type { Form } from '../../lib/forms';
+import { useT } from '../../lib/i18n';
+import { ask } from '../../lib/store/overlays';
+import { Screen } from '../layout/Screen';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+
+interface SubmitProps<Values extends FieldValues> {
+  form: Form<Values>;
+  /** By default "Save". */
+  submitLabel?: string;
+  kind?: 'primary' | 'gold' | 'danger';
+}
+
+/** A form's main button, under whatever stopped the last save. */
+export function Submit<Values extends FieldValues>({
+  form,
+  submitLabel,
+  kind,
+}: SubmitProps<Values>): ReactElement {
+  const t = useT();
+  const { isValid } = useFormState({ control: form.control });
+  const isMended = isValid && !form.failure?.error;
+  return (
+    <>
+      {form.disabled ? (
+        <Banner text={t('offline.form')} />
+      ) : (
+        form.failure && !isMended && <Banner tone="red" text={form.failure.text} />
+      )}
+      <Button
+        kind={kind}
+        label={submitLabel ?? t('save')}
+        onPress={form.submit}
+        disabled={form.disabled}
+      />
+    </>
+  );
+}
+
+/** Asks before a screen with unsaved input is left. */
+export function useLeaveGuard(hasUnsaved: boolean, isSaving: () => boolean = () => false): void {
+  const t = useT();
+  const navigation = useNavigation();
+  usePreventRemove(hasUnsaved, async ({ data }) => {
+    const question = { title: t('form.discardTitle'), action: t('form.discard'), danger: true };
+    if (isSaving() || (await ask(question))) navigation.dispatch(data.action);
+  });
+}
+
+export function FormScreen<Values extends FieldValues>({
+  children,
+  ...submit
+}: SubmitProps<Values> & { children: ReactNode }): ReactElement {
+  const { dirtyFields } = useFormState({ control: submit.form.control });
+  useLeaveGuard(Object.keys(dirtyFields).length > 0, submit.form.isSaving);
+  return <Screen footer={<Submit {...submit} />}>{children}</Screen>;
+}

@@ -1,0 +1,1 @@
+export function declareLanguage(_language: string): void {}

@@ -1,0 +1,4 @@
+/** Screen readers pick their voice from it. */
+export function declareLanguage(language: string): void {
+  document.documentElement.lang = language;
+}

@@ -1,0 +1,5 @@
+import type { Words } from '../types';
+
+export const operationsWords = {} satisfies Words;
+
+export const operationsRefusals = {};

@@ -1,0 +1,5 @@
+import type { Words } from '../types';
+
+export const permitsWords = {} satisfies Words;
+
+export const permitsRefusals = {};

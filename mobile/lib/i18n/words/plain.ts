@@ -1,0 +1,5 @@
+import type { Words } from '../types';
+
+export const plainWords = {} satisfies Words;
+
+export const plainRefusals = {};

@@ -1,0 +1,5 @@
+import type { Words } from '../types';
+
+export const rosterImportWords = {} satisfies Words;
+
+export const rosterImportRefusals = {};

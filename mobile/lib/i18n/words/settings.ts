@@ -1,0 +1,5 @@
+import type { Words } from '../types';
+
+export const settingsWords = {} satisfies Words;
+
+export const settingsRefusals = {};

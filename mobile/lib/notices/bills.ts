@@ -1,0 +1,3 @@
+import type { Notices } from './wording';
+
+export const billsNotices = {} satisfies Notices;

@@ -1,0 +1,62 @@
+import { api, type SignedIn } from '@pondok/core';
+import { forgetOpenedLink } from '../device/address';
+import { clearNotifications } from '../device/notifications';
+import { tokenVault } from '../device/tokenVault';
+import { forgetReplies, request } from '../http';
+import { useSession, type Account } from './account';
+import { usePreferences } from './preferences';
+import { CACHE, forgetAllUnder, readStored, store } from './storage';
+
+const PROFILE = `${CACHE}profile`;
+
+type Profile = Omit<Account, 'token'>;
+
+/** Needs no signal. A token that cannot be read just now is left in place for the next start. */
+export async function readStoredAccount(): Promise<Account | null> {
+  const [token, profile] = await Promise.all([
+    tokenVault.read().catch(() => null),
+    readStored<Profile>(PROFILE),
+  ]);
+  return token && profile ? { token, ...profile } : null;
+}
+
+export async function restoreSession(): Promise<void> {
+  useSession.setState({ account: await readStoredAccount() });
+}
+
+export async function beginSession({ token, user }: SignedIn): Promise<void> {
+  const school = await request(api.getSchool, { token });
+  await forgetAllUnder(CACHE);
+  await Promise.all([tokenVault.write(token), store(PROFILE, { user, school })]);
+  if (user.language) usePreferences.setState({ language: user.language });
+  useSession.setState({ account: { token, user, school }, expired: false });
+}
+
+/** Call with the reply of anything that changes the account or the school. */
+export async function updateProfile(changes: Partial<Profile>): Promise<void> {
+  const { account } = useSession.getState();
+  if (!account) return;
+  const { token, ...profile } = { ...account, ...changes };
+  if (JSON.stringify({ token, ...profile }) === JSON.stringify(account)) return;
+  useSession.setState({ account: { token, ...profile } });
+  await store(PROFILE, profile);
+}
+
+export async function refreshProfile(): Promise<void> {
+  const [user, school] = await Promise.all([request(api.getMe), request(api.getSchool)]);
+  await updateProfile({ user, school });
+}
+
+/** Leaves nothing of the account on the device but its waiting deposits. */
+export async function dropSession(): Promise<void> {
+  useSession.setState({ account: null });
+  forgetReplies();
+  await Promise.allSettled([tokenVault.clear(), forgetAllUnder(CACHE), clearNotifications()]);
+}
+
+export async function signOut(): Promise<void> {
+  // Signing out must work with no signal too; the token is then simply forgotten.
+  request(api.signOut).catch(() => {});
+  await dropSession();
+  forgetOpenedLink();
+}

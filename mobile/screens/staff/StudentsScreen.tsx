@@ -1,0 +1,55 @@
+import { api } from '@pondok/core';
+import IconPlus from '@tabler/icons-react-native/IconPlus';
+import { useState, type ReactElement } from 'react';
+import { Avatar } from '../../components/domain/Avatar';
+import { ClassFilter } from '../../components/domain/ClassFilter';
+import { ListScreen } from '../../components/layout/ListScreen';
+import { Button } from '../../components/ui/Button';
+import { SearchBox } from '../../components/ui/Input';
+import { ListRow } from '../../components/ui/ListRow';
+import { Pill } from '../../components/ui/Pill';
+import { useT } from '../../lib/i18n';
+import { useStudents } from '../../lib/queries/students';
+import { useGo } from '../../lib/routes';
+import { useMay } from '../../lib/store/account';
+import { useDebounced } from '../../lib/useDebounced';
+
+export function StudentsScreen(): ReactElement {
+  const t = useT();
+  const go = useGo();
+  const [search, setSearch] = useState('');
+  const [classGroup, setClassGroup] = useState<string>();
+  return (
+    <ListScreen
+      pages={useStudents({ q: useDebounced(search), classGroup })}
+      keyOf={({ id }) => id}
+      empty={t(search || classGroup ? 'noMatches' : 'students.empty')}
+      footer={
+        useMay(api.addStudent) && (
+          <Button
+            icon={IconPlus}
+            label={t('students.add')}
+            onPress={() => go.to('StudentEditor')}
+          />
+        )
+      }
+      header={
+        <>
+          <SearchBox label={t('students.search')} value={search} onChange={setSearch} />
+          <ClassFilter value={classGroup} onChange={setClassGroup} />
+        </>
+      }
+      renderItem={(student) => (
+        <ListRow
+          title={student.fullName}
+          leading={<Avatar name={student.fullName} />}
+          lines={[
+            `${student.classGroup} · ${student.nis} · ${t('juzNumber', { juz: student.currentJuz })}`,
+          ]}
+          trailing={!student.active && <Pill tone="grey" label={t('students.inactive')} />}
+          onPress={() => go.to('Student', { id: student.id })}
+        />
+      )}
+    />
+  );
+}
