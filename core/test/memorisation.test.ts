@@ -10,6 +10,7 @@ import {
   progressInJuz,
   sizeOf,
   standingFrom,
+  stepPassage,
   suggestPassage,
   SURAHS,
   surahsInJuz,
@@ -190,4 +191,13 @@ test('pages and weeks count what is new', () => {
     { monday: '2026-01-05', ayahs: 40 },
     { monday: '2026-01-12', ayahs: 0 },
   ]);
+});
+
+test('a stepper rolls into the next surah in the student’s direction, and back out of it', () => {
+  const forward = stepPassage(whole(112), 'ayahEnd', 1, false);
+  expect(forward).toEqual({ surah: 112, ayahStart: 1, endSurah: 113, ayahEnd: 1 });
+  expect(stepPassage(whole(112), 'ayahEnd', 1, true)).toMatchObject({ endSurah: 111, ayahEnd: 1 });
+  expect(stepPassage(forward, 'ayahEnd', -1, false)).toEqual(whole(112));
+  expect(stepPassage(whole(114), 'ayahEnd', 1, false)).toBeNull();
+  expect(stepPassage(whole(114), 'ayahStart', -1, false)).toBeNull();
 });

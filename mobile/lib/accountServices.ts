@@ -1,6 +1,7 @@
 import { api, may, MINUTE_MS } from '@pondok/core';
 import type { QueryClient } from '@tanstack/react-query';
 import { startDepositSender } from './depositSender';
+import { keepAppOnDevice } from './device/appFiles';
 import { startBackgroundCheck } from './device/background';
 import { askToNotify } from './device/notifications';
 import { request } from './http';
@@ -39,6 +40,7 @@ export async function startAccountServices(
     registerForPush(account),
     askToNotify(t('inbox.title')),
     startBackgroundCheck(),
+    keepAppOnDevice(),
   ]);
   const stops = [
     stopSaving,
@@ -67,6 +69,7 @@ export async function startAccountServices(
         ),
     }),
     () => useUnread.setState({ count: 0 }),
+    () => client.clear(),
   ];
   return () => stops.forEach((stop) => stop());
 }

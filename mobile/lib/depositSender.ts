@@ -20,6 +20,13 @@ function refusalIn(error: unknown): ProblemCode | undefined {
   return isFinal ? error.code : undefined;
 }
 
+/** An entry never changes between tries, so a stored copy that differs is only the server's spelling of it. */
+function storedCopyIn(error: unknown): Deposit {
+  if (error instanceof ApiError && error.code === 'saved_differently')
+    return error.details.stored as Deposit;
+  throw error;
+}
+
 async function sendDeposit(
   { token, onAccepted }: Sender,
   id: string,
@@ -29,7 +36,9 @@ async function sendDeposit(
   );
   if (entry?.stage !== 'tried') return entry;
   try {
-    const stored = await request(api.recordDeposit, { token, body: entry.deposit });
+    const stored = await request(api.recordDeposit, { token, body: entry.deposit }).catch(
+      storedCopyIn,
+    );
     await onAccepted({ ...entry, undo: undefined }, stored);
     return await changeEntry(id, (now) => now?.undo && { ...now, stage: 'stored' });
   } catch (error) {

@@ -149,7 +149,7 @@ export async function request<E extends Endpoint>(
     );
   }
   if (target.creates && response.status === 200 && differs(args.body ?? {}, value as never)) {
-    throw new ApiError(200, 'saved_differently');
+    throw new ApiError(200, 'saved_differently', {}, { stored: value });
   }
   const etag = response.headers.get('etag');
   replies.delete(key);

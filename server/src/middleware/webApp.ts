@@ -9,6 +9,8 @@ export function webApp(directory: string): Router {
     orderPreference: ['br'],
     serveStatic: {
       setHeaders(response, file) {
+        // Home's address is /app, without the slash.
+        response.setHeader('Service-Worker-Allowed', '/app');
         const isHashed = /[.-][0-9a-f]{32}[.@]/.test(path.basename(file));
         response.setHeader(
           'Cache-Control',
