@@ -1,5 +1,144 @@
-import type { Words } from '../types';
+import type {
+  diniyahProblems,
+  mediaProblems,
+  pocketProblems,
+  safekeepingProblems,
+} from '@pondok/core';
+import type { Refusals, Words } from '../types';
 
-export const plainWords = {} satisfies Words;
+export const plainWords = {
+  'photo.camera': ['Camera', 'Kamera'],
+  'photo.gallery': ['Choose image', 'Pilih gambar'],
+  'photo.take': ['Take photo', 'Ambil foto'],
+  'photo.remove': ['Remove photo', 'Hapus foto'],
+  'photo.preview': ['The chosen photo', 'Foto yang dipilih'],
+  'photo.preparing': ['Preparing the photo…', 'Menyiapkan foto…'],
+  'photo.unreadable': [
+    'That image could not be read. Choose another.',
+    'Gambar itu tidak dapat dibaca. Pilih yang lain.',
+  ],
+  'photo.cameraDenied': [
+    'Camera access is off, so the gallery opens instead.',
+    'Akses kamera tidak diizinkan, jadi galeri yang dibuka.',
+  ],
+  'photo.cameraBroken': [
+    'The camera could not be used. Choose an image instead.',
+    'Kamera tidak dapat dipakai. Pilih gambar dari galeri.',
+  ],
+  'photo.gone': ['This image is no longer available', 'Gambar ini sudah tidak tersedia'],
 
-export const plainRefusals = {};
+  'pocket.title': ['Pocket money', 'Uang saku'],
+  'pocket.balance': ['Balance', 'Saldo'],
+  'pocket.balanceIs': ['Balance: {{amount}}', 'Saldo: {{amount}}'],
+  'pocket.empty': ['No transactions yet', 'Belum ada transaksi'],
+  'pocket.in': ['Top-up', 'Masuk'],
+  'pocket.out': ['Spend', 'Keluar'],
+  'pocket.add.in': ['Add top-up', 'Catat masuk'],
+  'pocket.add.out': ['Add spend', 'Catat keluar'],
+  'pocket.entry': ['Pocket money entry', 'Catat uang saku'],
+  'pocket.amount': ['Amount', 'Jumlah'],
+  'pocket.find': ['Find a student’s balance', 'Cari saldo santri'],
+  'pocket.latest': ['Latest transactions', 'Transaksi terbaru'],
+  'pocket.undo': ['Undo entry', 'Batalkan catatan'],
+  'pocket.undoHint': [
+    'Tap a mistaken entry to undo it.',
+    'Ketuk catatan yang salah untuk membatalkannya.',
+  ],
+  'pocket.undoMessage': [
+    'An opposite entry of {{amount}} is added. Both stay in the history.',
+    'Catatan kebalikan sebesar {{amount}} akan ditambahkan. Keduanya tetap ada di riwayat.',
+  ],
+  'pocket.undone': ['Undone', 'Dibatalkan'],
+  'pocket.correction': ['Correction', 'Koreksi'],
+
+  'diniyah.title': ['Diniyah', 'Diniyah'],
+  'diniyah.noSessions': ['No sessions yet', 'Belum ada pertemuan'],
+  'diniyah.newSession': ['New session', 'Pertemuan baru'],
+  'diniyah.startSession': ['Create and take attendance', 'Buat dan isi kehadiran'],
+  'diniyah.subject': ['Subject', 'Mata pelajaran'],
+  'diniyah.term': ['Term', 'Semester'],
+  'diniyah.taken': ['Taken', 'Sudah diisi'],
+  'diniyah.notTaken': ['Not taken', 'Belum diisi'],
+  'diniyah.noStudents': [
+    'This class has no active students',
+    'Kelas ini tidak memiliki santri aktif',
+  ],
+  'diniyah.attendance': ['Attendance', 'Kehadiran'],
+  'diniyah.saveAttendance': ['Save attendance', 'Simpan kehadiran'],
+  'diniyah.attendanceSaved': ['Attendance saved', 'Kehadiran tersimpan'],
+  'diniyah.onPermit': ['Away on a permit', 'Sedang ada izin'],
+  'diniyah.unmarked': ['Not marked', 'Belum ditandai'],
+  'diniyah.noAttendance': ['No attendance taken yet', 'Belum ada catatan kehadiran'],
+  'diniyah.ofSessions': [
+    'Of {{n}} sessions. Permitted and sick count as attended.',
+    'Dari {{n}} pertemuan. Izin dan sakit dihitung hadir.',
+  ],
+  'diniyah.ofSessions.one': [
+    'Of 1 session. Permitted and sick count as attended.',
+    'Dari 1 pertemuan. Izin dan sakit dihitung hadir.',
+  ],
+  'diniyah.grades': ['Grades', 'Nilai'],
+  'diniyah.gradesTitle': ['Diniyah grades', 'Nilai Diniyah'],
+  'diniyah.openSheet': ['Show the class', 'Tampilkan kelas'],
+  'diniyah.scoreHint': [
+    'Scores run from 0 to 100. Leave one empty for no grade.',
+    'Nilai dari 0 sampai 100. Kosongkan jika belum ada nilai.',
+  ],
+  'diniyah.scoreOf': ['Score of {{name}}', 'Nilai {{name}}'],
+  'diniyah.saveGrades': ['Save grades', 'Simpan nilai'],
+  'diniyah.gradesSaved': ['Grades saved', 'Nilai tersimpan'],
+  'diniyah.noGrades': ['No grades yet', 'Belum ada nilai'],
+  'diniyah.average': ['Average {{score}}', 'Rata-rata {{score}}'],
+  'mark.present': ['Present', 'Hadir'],
+  'mark.permitted': ['Permitted', 'Izin'],
+  'mark.sick': ['Sick', 'Sakit'],
+  'mark.absent': ['Absent', 'Alpa'],
+
+  'safekeeping.title': ['Safekeeping', 'Barang titipan'],
+  'safekeeping.held': ['Held', 'Dititipkan'],
+  'safekeeping.returned': ['Returned', 'Dikembalikan'],
+  'safekeeping.empty.held': ['No items held', 'Tidak ada barang titipan'],
+  'safekeeping.empty.returned': ['No items returned yet', 'Belum ada barang yang dikembalikan'],
+  'safekeeping.add': ['Add item', 'Tambah barang'],
+  'safekeeping.description': ['Description', 'Keterangan barang'],
+  'safekeeping.photo': ['Photo (optional)', 'Foto (boleh kosong)'],
+  'safekeeping.receivedDate': ['Received date', 'Tanggal diterima'],
+  'safekeeping.receivedBy': ['Received by', 'Diterima oleh'],
+  'safekeeping.returnedBy': ['Returned by', 'Dikembalikan oleh'],
+  'safekeeping.receivedOn': ['Received {{date}}', 'Diterima {{date}}'],
+  'safekeeping.returnedOn': ['Returned {{date}}', 'Dikembalikan {{date}}'],
+  'safekeeping.markReturned': ['Mark returned', 'Tandai dikembalikan'],
+  'safekeeping.returnTitle': [
+    'Has {{name}} received it back?',
+    'Sudah diterima kembali oleh {{name}}?',
+  ],
+  'safekeeping.returnYes': ['Yes, returned', 'Ya, sudah'],
+
+  'recaps.title': ['Recaps', 'Rekap'],
+  'recaps.recitation': ['Recitation', 'Setoran'],
+  'recaps.attendance': ['Attendance', 'Kehadiran'],
+  'recaps.heading.recitation': ['Recitation recap', 'Rekap setoran'],
+  'recaps.heading.attendance': ['Diniyah attendance recap', 'Rekap kehadiran Diniyah'],
+  'recaps.short.ghaib': ['M', 'G'],
+  'recaps.short.nadhor': ['T', 'N'],
+  'recaps.short.murojaah': ['R', 'M'],
+  'recaps.short.tasmi': ['F', 'T'],
+  'recaps.short.present': ['Pr', 'H'],
+  'recaps.short.permitted': ['Pe', 'I'],
+  'recaps.short.sick': ['S', 'S'],
+  'recaps.short.absent': ['A', 'A'],
+  'recaps.total': ['Total', 'Total'],
+} satisfies Words;
+
+export const plainRefusals: Refusals<
+  typeof mediaProblems & typeof pocketProblems & typeof diniyahProblems & typeof safekeepingProblems
+> = {
+  not_an_image: 'Kirim gambar JPEG atau PNG, paling besar 50 megapiksel',
+  too_many_uploads: 'Terlalu banyak gambar dikirim dalam satu jam terakhir. Coba lagi nanti',
+  unknown_image: 'Gambar ini tidak ada di server. Unggah lagi',
+  insufficient_balance: 'Saldo tidak cukup',
+  pocket_entry_undone: 'Catatan ini sudah dibatalkan, atau merupakan koreksi',
+  not_in_class: 'Santri ini tidak ada di kelas ini',
+  score_out_of_range: 'Isi nilai bulat dari 0 sampai 100',
+  item_already_returned: 'Barang ini sudah dikembalikan',
+};
