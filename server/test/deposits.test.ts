@@ -230,3 +230,16 @@ test('an inactive student leaves the roster but keeps the history', async () => 
   expect((await record(AN_NABA)).body.code).toBe('student_inactive');
   expect((await progress()).recent).toHaveLength(1);
 });
+
+test('a student’s screen follows a rename of the teacher, with or without compression', async () => {
+  const { record, progress, admin, student } = await startClass();
+  await record(AN_NABA);
+  await progress();
+  await ok(admin.patch(`/users/${admin.user.id}`, { fullName: 'Renamed' }));
+  expect((await progress()).recent[0].recordedByName).toBe('Renamed');
+  const plain = await admin.get(`/students/${student.id}/memorisation`, {
+    'accept-encoding': 'identity',
+  });
+  expect(plain.headers.get('content-encoding')).toBeNull();
+  expect(plain.body).toEqual(await progress());
+});

@@ -9,6 +9,7 @@ import {
 import type { Answer, Call } from '../lib/call';
 import { newId } from '../lib/ids';
 import { found } from '../lib/refusal';
+import { replyCache, type Rendered } from '../lib/replyCache';
 import { readRecentDeposits } from '../models/deposits';
 import { prepared } from '../models/prepared';
 import { standingOf } from '../models/standings';
@@ -38,12 +39,25 @@ async function readMemorisation(db: Db, table: JuzTable, id: string): Promise<Me
   };
 }
 
-export function getMemorisation({
-  store,
-  school,
-  params,
-}: Call<typeof api.getMemorisation>): Answer<typeof api.getMemorisation> {
-  return readMemorisation(store.db, school.juzTable, params.id);
+const selectVersion = prepared((db: Db, args: { id: string }) =>
+  db
+    .selectFrom('students')
+    .crossJoin('school')
+    .select(['revision', 'namesRevision'])
+    .where('students.id', '=', args.id),
+);
+
+const cached = replyCache<Memorisation>();
+
+export async function getMemorisation({
+  store: { db },
+  school: { juzTable },
+  params: { id },
+}: Call<typeof api.getMemorisation>): Promise<Rendered<Memorisation>> {
+  const { revision, namesRevision } = found((await selectVersion(db, { id }))[0]);
+  return cached(id, `${revision} ${namesRevision} ${juzTable}`, () =>
+    readMemorisation(db, juzTable, id),
+  );
 }
 
 export function setBroughtIn({

@@ -5,7 +5,7 @@ import { hashPassword, newTemporaryPassword } from '../lib/secrets';
 import { containsWords, matching } from '../models/filters';
 import { readPage } from '../models/paging';
 import { isRepeat } from '../models/repeats';
-import { lockSchool } from '../models/school';
+import { lockSchool, noteNamesChanged } from '../models/school';
 import { endSessions, replacePassword } from '../models/sessions';
 import type { Tx } from '../models/store';
 import {
@@ -110,6 +110,7 @@ export async function editUser({
       .where('id', '=', id)
       .execute();
     await requireAnAdmin(tx);
+    if (body.fullName) await noteNamesChanged(tx);
     if (body.studentIds || role !== 'student') await linkStudents(tx, id, body.studentIds ?? []);
     if (role === 'student') await forgetOthersNotices(tx, id);
     if (hash)

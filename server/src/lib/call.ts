@@ -10,6 +10,7 @@ import type {
 import type { Settings } from '../config/settings';
 import type { Store } from '../models/store';
 import type { PushSender } from './push';
+import type { Rendered } from './replyCache';
 
 /** What a running server is made of. */
 export interface Services {
@@ -67,4 +68,6 @@ export type Answer<E extends Endpoint> = Promise<
       : ReplyOf<E>
 >;
 
-export type Controller<E extends Endpoint> = (call: Call<E>) => Answer<E>;
+export type Controller<E extends Endpoint> = (
+  call: Call<E>,
+) => Answer<E> | Promise<Rendered<ReplyOf<E>>>;

@@ -3,7 +3,11 @@ import { utcOffsetOf } from '../lib/zone';
 import type { Db, Tx } from './store';
 
 export async function readSchool(db: Db): Promise<School> {
-  const { id: _, ...row } = await db.selectFrom('school').selectAll().executeTakeFirstOrThrow();
+  const {
+    id: _,
+    namesRevision: __,
+    ...row
+  } = await db.selectFrom('school').selectAll().executeTakeFirstOrThrow();
   return {
     ...row,
     highland: row.highland === 1,
@@ -30,5 +34,12 @@ export async function saveSchool(
       prayerOffsets: JSON.stringify(school.prayerOffsets),
       bankAccounts: JSON.stringify(school.bankAccounts),
     })
+    .execute();
+}
+
+export async function noteNamesChanged(tx: Tx): Promise<void> {
+  await tx
+    .updateTable('school')
+    .set((row) => ({ namesRevision: row('namesRevision', '+', 1) }))
     .execute();
 }

@@ -27,21 +27,40 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+type Runner = (parameters: readonly unknown[]) => QueryResult<unknown>;
+
+function runnerFor(statement: Statement): Runner {
+  if (!statement.reader) {
+    return (parameters) => ({
+      rows: [],
+      numAffectedRows: BigInt(statement.run(parameters).changes),
+    });
+  }
+  // Rows are read as arrays: building the objects here is faster than in the native module.
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name) => [name, null as unknown]));
+  function toRow(values: unknown[]): object {
+    const row = { ...blank };
+    for (let index = 0; index < names.length; index++) row[names[index]!] = values[index];
+    return row;
+  }
+  return (parameters) => ({ rows: (statement.all(parameters) as unknown[][]).map(toRow) });
+}
+
 function cachingConnection(database: Database): DatabaseConnection {
-  const statements = new Map<string, Statement>();
-  const prepare = (sql: string): Statement => {
-    const statement = statements.get(sql) ?? database.prepare(sql);
-    if (statements.size >= CACHED_STATEMENTS) statements.clear();
-    if (sql.length <= LONGEST_CACHED_SQL) statements.set(sql, statement);
-    return statement;
-  };
+  const runners = new Map<string, Runner>();
   return {
-    async executeQuery<Row>(query: { sql: string; parameters: readonly unknown[] }) {
-      const statement = prepare(query.sql);
-      const result: QueryResult<Row> = statement.reader
-        ? { rows: statement.all(query.parameters) as Row[] }
-        : { rows: [], numAffectedRows: BigInt(statement.run(query.parameters).changes) };
-      return result;
+    async executeQuery<Row>({ sql, parameters }: { sql: string; parameters: readonly unknown[] }) {
+      let run = runners.get(sql);
+      if (!run) {
+        run = runnerFor(database.prepare(sql));
+        if (runners.size >= CACHED_STATEMENTS) runners.clear();
+        if (sql.length <= LONGEST_CACHED_SQL) runners.set(sql, run);
+      }
+      return run(parameters) as QueryResult<Row>;
     },
     streamQuery() {
       throw new Error('Read large sets a page at a time');

@@ -11,9 +11,10 @@ export const foundation = statements(`
     "calcMethod" text not null,
     "prayerOffsets" text not null,
     "juzTable" text not null,
-    "bankAccounts" text not null
+    "bankAccounts" text not null,
+    "namesRevision" integer not null
   );
-  insert into school values (1, 'Pondok', 'Asia/Jakarta', null, null, 0, 'kemenag', '{}', 'kemenag', '[]');
+  insert into school values (1, 'Pondok', 'Asia/Jakarta', null, null, 0, 'kemenag', '{}', 'kemenag', '[]', 0);
 
   create table users (
     id text primary key,

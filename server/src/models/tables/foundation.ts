@@ -24,6 +24,8 @@ export interface SchoolRow {
   prayerOffsets: string;
   juzTable: JuzTable;
   bankAccounts: string;
+  /** Rises whenever someone is renamed or erased, which outdates the cached replies that name them. */
+  namesRevision: number;
 }
 
 export interface UserRow {

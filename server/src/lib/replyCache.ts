@@ -1,0 +1,43 @@
+import { gzipSync } from 'node:zlib';
+import { fingerprint } from './secrets';
+
+// About 2 KB each: room for every student of a very large school.
+const MAX_ENTRIES = 8000;
+
+export function etagOf(json: string): string {
+  return `W/"${fingerprint(json).slice(0, 22)}"`;
+}
+
+/** A reply already turned into JSON and compressed. */
+export class Rendered<Value> {
+  readonly etag: string;
+  readonly gzipped: Buffer;
+
+  constructor(value: Value) {
+    const json = JSON.stringify(value);
+    this.etag = etagOf(json);
+    // Copied, since zlib's result holds on to a 16 KB block.
+    this.gzipped = Buffer.from(new Uint8Array(gzipSync(json, { level: 3 })).buffer);
+  }
+}
+
+/**
+ * Keeps replies that are costly to build. The caller reads `version` from the database on each
+ * request, after its access checks and before `build`, so no server ever answers with a stale one.
+ */
+export function replyCache<Value>(): (
+  key: string,
+  version: string,
+  build: () => Promise<Value>,
+) => Promise<Rendered<Value>> {
+  const entries = new Map<string, { version: string; reply: Rendered<Value> }>();
+  return async (key, version, build) => {
+    const known = entries.get(key);
+    if (known?.version === version) return known.reply;
+    const reply = new Rendered(await build());
+    entries.delete(key);
+    entries.set(key, { version, reply });
+    if (entries.size > MAX_ENTRIES) entries.delete(entries.keys().next().value!);
+    return reply;
+  };
+}
