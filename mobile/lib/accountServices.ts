@@ -34,7 +34,8 @@ export async function startAccountServices(
     loadQueue(user.id),
     loadRosters(user.id),
   ]);
-  const keepRosters = async (): Promise<unknown> => isStaff && syncRosters().catch(() => {});
+  const keepRosters = async (when: 'now' | 'when due' = 'when due'): Promise<unknown> =>
+    isStaff && syncRosters(when);
   // None of these may hold up the first screen, and each is tried again at the next start.
   void Promise.allSettled([
     registerForPush(account),
@@ -55,7 +56,7 @@ export async function startAccountServices(
     // Any write about students or deposits may have changed a roster.
     client.getMutationCache().subscribe(({ type, mutation }) => {
       if (type === 'updated' && mutation.state.status === 'success' && mutation.meta?.movesRoster)
-        void keepRosters();
+        void keepRosters('now');
     }),
     startDepositSender({
       token,

@@ -20,6 +20,8 @@ interface ChipProps {
   disabled?: boolean;
   /** Shares its row equally. */
   grow?: boolean;
+  /** In smaller type, to fit three or more across. */
+  crowded?: boolean;
 }
 
 export function Chip({
@@ -30,6 +32,7 @@ export function Chip({
   role = 'radio',
   disabled,
   grow,
+  crowded = grow,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
@@ -42,7 +45,7 @@ export function Chip({
       disabled={disabled}
       style={[styles.chip, grow && styles.grow, chosen && styles.chosen]}
     >
-      <Text variant={grow && !caption ? 'label' : 'strong'} color={ink} centred>
+      <Text variant={crowded && !caption ? 'label' : 'strong'} color={ink} centred>
         {label}
       </Text>
       {caption && (
@@ -85,6 +88,7 @@ export function Chips<Value>({
           onPress={() => onChange(option.value)}
           disabled={disabled}
           grow={fill}
+          crowded={fill && options.length > 2}
         />
       ))}
     </View>

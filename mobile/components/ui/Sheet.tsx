@@ -7,6 +7,7 @@ import { RADIUS, SPACE, themedStyles, useIsWide } from '../../lib/theme';
 import { IconButton } from './Button';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { ToastLayer } from './ToastLayer';
 
 interface Props {
   title: string;
@@ -58,6 +59,7 @@ export function Sheet({ title, onClose, tall, children }: Props): ReactElement {
           )}
         </View>
       </KeyboardAvoidingView>
+      <ToastLayer />
     </Modal>
   );
 }

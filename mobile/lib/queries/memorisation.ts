@@ -57,13 +57,6 @@ export function useMemorisation(id: string): {
   return { query, place: known && counted(juzTable, known, entries) };
 }
 
-/** For a form: where any active student stands, with no request. */
-export function usePlaceLookup(): (student: RosterEntry) => RosterEntry {
-  const { juzTable } = useSchool();
-  const entries = useDepositQueue((queue) => queue.entries);
-  return useMemo(() => (student) => counted(juzTable, student, entries), [juzTable, entries]);
-}
-
 /** The class that was open last, if it still exists; a school of one class needs no choosing. */
 export function useRememberedClass(): string | undefined {
   const names = useClassNames();
@@ -73,12 +66,16 @@ export function useRememberedClass(): string | undefined {
 
 export function useClassRoster(classGroup: string | undefined): RosterEntry[] | undefined {
   const isFocused = useIsFocused();
-  const placeOf = usePlaceLookup();
+  const { juzTable } = useSchool();
+  const entries = useDepositQueue((queue) => queue.entries);
   const roster = useRosters(({ classes }) => (classGroup ? classes.get(classGroup) : undefined));
   useEffect(() => {
     if (isFocused && classGroup) return repeatWhileActive(() => refreshClass(classGroup), POLL_MS);
   }, [isFocused, classGroup]);
-  return useMemo(() => roster?.items.map(placeOf), [roster, placeOf]);
+  return useMemo(
+    () => roster?.items.map((student) => counted(juzTable, student, entries)),
+    [roster, juzTable, entries],
+  );
 }
 
 /** Moves a deposit that the server has accepted, or voided, from the queue into the cached copies. */

@@ -1,4 +1,11 @@
-import { api, compareClasses, type Bookmark, type Roster, type RosterEntry } from '@pondok/core';
+import {
+  api,
+  compareClasses,
+  MINUTE_MS,
+  type Bookmark,
+  type Roster,
+  type RosterEntry,
+} from '@pondok/core';
 import { useMemo } from 'react';
 import { create } from 'zustand';
 import { request } from '../http';
@@ -23,6 +30,7 @@ export const useRosters = create<RosterState>(() => ({
 
 // Counts local changes, so that a reply which set out before one does not undo it.
 let localChanges = 0;
+const fetchedAt = new Map<string, number>();
 
 function prefixOf(userId: string): string {
   return `${CACHE}${userId}:roster:`;
@@ -49,29 +57,37 @@ async function keep(roster: Roster): Promise<void> {
 export async function refreshClass(classGroup: string): Promise<void> {
   const changesBefore = localChanges;
   const roster = await request(api.getRoster, { query: { classGroup } });
+  fetchedAt.set(classGroup, Date.now());
   const known = useRosters.getState().classes.get(classGroup);
   const isOvertaken = known?.revision === '' && localChanges !== changesBefore;
   if (!isOvertaken && roster.revision !== known?.revision) await keep(roster);
 }
 
-let syncing: Promise<void> | undefined;
+// At dawn every class changes by the minute, and a weak signal is better spent on deposits.
+const BACKGROUND_REFRESH_MS = 10 * MINUTE_MS;
 
-/** Fetches the classes that have changed, a few at a time. */
-export function syncRosters(): Promise<void> {
-  async function sync(): Promise<void> {
-    const { items } = await request(api.listClasses);
-    const { classes } = useRosters.getState();
-    const gone = [...classes.keys()].filter(
-      (name) => !items.some(({ classGroup }) => classGroup === name),
-    );
-    const changed = items.filter(
-      ({ classGroup, revision }) => classes.get(classGroup)?.revision !== revision,
-    );
-    const names = [...gone, ...changed.map(({ classGroup }) => classGroup)];
-    while (names.length) await Promise.all(names.splice(0, 4).map(refreshClass));
-    useRosters.setState({ isKnown: true });
-  }
-  return (syncing ??= sync().finally(() => (syncing = undefined)));
+async function sync(maxAgeMs: number): Promise<void> {
+  const { items } = await request(api.listClasses);
+  const { classes } = useRosters.getState();
+  const gone = [...classes.keys()].filter(
+    (name) => !items.some(({ classGroup }) => classGroup === name),
+  );
+  const changed = items.filter(({ classGroup, revision, students }) => {
+    const known = classes.get(classGroup);
+    const isDue = Date.now() - (fetchedAt.get(classGroup) ?? 0) >= maxAgeMs;
+    return known?.students !== students || (known.revision !== revision && isDue);
+  });
+  const names = [...gone, ...changed.map(({ classGroup }) => classGroup)];
+  while (names.length) await Promise.all(names.splice(0, 4).map(refreshClass));
+  useRosters.setState({ isKnown: true });
+}
+
+let lastSync: Promise<void> = Promise.resolve();
+
+/** Fetches the classes that have changed, a few at a time. A failure is left to the next call. */
+export function syncRosters(when: 'now' | 'when due'): Promise<void> {
+  lastSync = lastSync.then(() => sync(when === 'now' ? 0 : BACKGROUND_REFRESH_MS)).catch(() => {});
+  return lastSync;
 }
 
 function findEntry(

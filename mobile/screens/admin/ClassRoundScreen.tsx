@@ -1,7 +1,7 @@
 import { check, newDepositSchema, suggestPassage } from '@pondok/core';
 import IconAward from '@tabler/icons-react-native/IconAward';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
-import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
+import IconUsers from '@tabler/icons-react-native/IconUsers';
 import { useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { JuzCelebration } from '../../components/domain/memorisation/JuzCelebration';
@@ -91,6 +91,8 @@ function RoundOfClass({
     }),
   );
 
+  const changeClass = { label: t('round.changeClass'), onPress: onChangeClass };
+
   async function save(): Promise<void> {
     const heard = { id: newId(), recordedAt: new Date().toISOString() };
     const checked = check(newDepositSchema, {
@@ -107,7 +109,16 @@ function RoundOfClass({
 
   return (
     <Screen scrollRef={scroll} footer={props && <TurnButtons {...props} onSave={save} />}>
-      <LastSaved round={round} />
+      {round.lastSaved ? (
+        <LastSaved round={round} />
+      ) : (
+        <Banner
+          tone="grey"
+          icon={IconUsers}
+          text={`${t('class')} ${classGroup}`}
+          action={changeClass}
+        />
+      )}
       {props ? (
         <TurnCard {...props} />
       ) : (
@@ -120,12 +131,7 @@ function RoundOfClass({
         round={round}
         onTaken={() => scroll.current?.scrollTo({ y: 0, animated: false })}
       />
-      <Button
-        kind="outline"
-        icon={IconChevronDown}
-        label={t('round.changeClass')}
-        onPress={onChangeClass}
-      />
+      {round.lastSaved && <Button kind="outline" {...changeClass} />}
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import {
   type Deposit,
   type NewDeposit,
 } from '@pondok/core';
+import { sql } from 'kysely';
 import { Repeated, type Answer, type Call, type SignedInContext } from '../lib/call';
 import { newId } from '../lib/ids';
 import { Refusal } from '../lib/refusal';
@@ -127,12 +128,16 @@ export function listDeposits({
   school,
   query,
 }: Call<typeof api.listDeposits>): Answer<typeof api.listDeposits> {
+  // An expression keeps SQLite off a filter's index wherever a narrower one applies.
+  const isOfStudent = Boolean(query.studentId ?? actor.studentIds);
+  const juz = isOfStudent ? sql`juz + 0` : sql`juz`;
+  const type = isOfStudent || query.juz ? sql`type || ''` : sql`type`;
   const deposits = selectDeposits(store.db)
+    .$if(query.juz !== undefined, (all) => all.where(juz, '=', query.juz))
+    .$if(query.type !== undefined, (all) => all.where(type, '=', query.type))
     .where(visibleTo(actor, 'studentId', query.studentId))
     .where(
       matching(
-        ['type', '=', query.type],
-        ['juz', '=', query.juz],
         ['recordedAt', '>=', query.from && instantOf(school, query.from)],
         ['recordedAt', '<', query.to && instantAfter(school, query.to)],
       ),

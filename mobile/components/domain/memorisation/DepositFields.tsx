@@ -10,7 +10,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import type { z } from 'zod';
 import { useField, type Form } from '../../../lib/forms';
 import { useT } from '../../../lib/i18n';
-import { usePlaceLookup } from '../../../lib/queries/memorisation';
+import { useClassRoster } from '../../../lib/queries/memorisation';
 import { useSchool } from '../../../lib/store/account';
 import { useRosterEntry } from '../../../lib/store/roster';
 import { PickerField } from '../../forms/ChoiceFields';
@@ -54,8 +54,7 @@ export function DepositFields({
   const type = useField<DepositType, DepositValues>(form, 'type').value!;
   const recordedAt = useField<string, DepositValues>(form, 'recordedAt');
   const enrolled = useRosterEntry(useField<string, DepositValues>(form, 'studentId').value);
-  const placeOf = usePlaceLookup();
-  const place = enrolled && placeOf(enrolled);
+  const place = useClassRoster(enrolled?.classGroup)?.find(({ id }) => id === enrolled?.id);
   const suggestion = JSON.stringify(
     (place && suggestPassage(juzTable, place.bookmark, place.currentJuz, type)) ?? {},
   );

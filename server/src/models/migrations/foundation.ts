@@ -96,6 +96,8 @@ export const foundation = statements(`
   );
   create index deposits_by_student on deposits ("studentId", "recordedAt", id);
   create index deposits_by_time on deposits ("recordedAt", id);
+  create index deposits_by_type on deposits (type, "recordedAt");
+  create index deposits_by_juz on deposits (juz, "recordedAt");
 
   create table "broughtInJuz" (
     id text primary key,
