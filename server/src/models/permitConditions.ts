@@ -16,3 +16,8 @@ export function lastsUntil(instant: string): Expression<SqlBool> {
   return sql`(permits.status = 'late'
     or coalesce(permits."returnedAt", permits."expectedReturnAt") >= ${instant})`;
 }
+
+/** Past its deadline and not yet marked late. */
+export function isOverdueAt(now: string): Expression<SqlBool> {
+  return sql`${isRunning} and permits.status <> 'late' and permits."expectedReturnAt" < ${now}`;
+}
