@@ -37,7 +37,7 @@ export function SignedInApp({ account }: { account: Account }): ReactElement | n
   useEffect(() => {
     if (stage !== 'navigable') return;
     return onNotificationTap((message: PushMessage) => {
-      const [name, params] = destinationOf(message, opened.user.role);
+      const [name, params]: [string, object?] = destinationOf(message, opened.user.role);
       navigation.navigate(name, params, { pop: name === 'Tabs' });
       if (message.count > 1) return;
       request(api.markRead, { body: { id: message.item.id } })
