@@ -15,7 +15,7 @@ import {
 } from '../models/erasure';
 import { notify } from '../models/notifications';
 import { balanceOf } from '../models/pocket';
-import { lockSchool } from '../models/school';
+import { lockSchool, noteNamesChanged } from '../models/school';
 import { QUICK_REWRITE_ROWS, scrubFiles } from '../models/scrub';
 import { readUser, requireAnAdmin } from '../models/users';
 
@@ -95,6 +95,7 @@ export async function eraseUser({
     }
     await eraseAccount(tx, user.id, now);
     await requireAnAdmin(tx);
+    await noteNamesChanged(tx);
     if (user.role === 'student') await eraseFamilyContacts(tx, user.id);
     await clearErasableImages(tx);
   });
