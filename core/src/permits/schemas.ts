@@ -89,9 +89,12 @@ export const holidayOutcomeSchema = z.object({
 });
 export type HolidayOutcome = z.output<typeof holidayOutcomeSchema>;
 
-function orNull(
-  text: z.ZodType<string, string>,
-): z.ZodType<string | null, string | null | undefined> {
+type TextOrNull = z.ZodPipe<
+  z.ZodOptional<z.ZodNullable<z.ZodType<string, string>>>,
+  z.ZodTransform<string | null, string | null | undefined>
+>;
+
+function orNull(text: z.ZodType<string, string>): TextOrNull {
   return text.nullish().transform((value) => value || null);
 }
 

@@ -1,0 +1,62 @@
+import { isAwayOn, PERMIT_TYPES, type Permit, type PermitTally } from '@pondok/core';
+import IconChartBar from '@tabler/icons-react-native/IconChartBar';
+import type { ReactElement } from 'react';
+import { useLanguage, useT } from '../../../lib/i18n';
+import { dotted, usePermitText } from '../../../lib/i18n/permitText';
+import { useGo } from '../../../lib/routes';
+import type { Tone } from '../../../lib/theme';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Column, Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { PERMIT_ICONS, PermitLateness } from './PermitRow';
+
+function whereabouts(permit: Permit, now: string): 'pending' | 'late' | 'away' | 'upcoming' {
+  if (permit.status === 'pending' || permit.status === 'late') return permit.status;
+  return isAwayOn(permit, now) ? 'away' : 'upcoming';
+}
+
+/** Where a student is now: what a far-away parent opens the tab to learn. */
+export function OpenPermitCard({ permit, now }: { permit: Permit; now: string }): ReactElement {
+  const t = useT();
+  const go = useGo();
+  const words = usePermitText();
+  return (
+    <Card title={t(`permit.now.${whereabouts(permit, now)}`)} icon={PERMIT_ICONS[permit.type]}>
+      <Column gap={0}>
+        <Text variant="strong">{dotted(t(`permit.type.${permit.type}`), permit.reason)}</Text>
+        <Text>{words.period(permit)}</Text>
+        <PermitLateness permit={permit} now={now} />
+      </Column>
+      <Button
+        kind="outline"
+        label={t(permit.status === 'approved' ? 'permit.showPass' : 'permit.showDetails')}
+        onPress={() => go.to('Permit', { id: permit.id })}
+      />
+    </Card>
+  );
+}
+
+export function PermitTallyCard({ tally }: { tally: PermitTally }): ReactElement {
+  const t = useT();
+  const daysAway = String(tally.daysAway).replace('.', useLanguage() === 'id' ? ',' : '.');
+  const figure = (label: string, value: string | number, tone?: Tone): ReactElement => (
+    <Column grow gap={0} key={label}>
+      <Text variant="title" tone={tone} centred>
+        {value}
+      </Text>
+      <Text variant="small" tone="grey" centred>
+        {label}
+      </Text>
+    </Column>
+  );
+  return (
+    <Card title={t('permit.record')} icon={IconChartBar}>
+      <Row top gap={4}>
+        {PERMIT_TYPES.map((type) => figure(t(`permit.type.${type}`), tally[type]))}
+        {figure(t('permit.daysAway'), daysAway)}
+        {figure(t('permit.timesLate'), tally.timesLate, tally.timesLate ? 'red' : undefined)}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,48 @@
+import { api } from '@pondok/core';
+import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
+import IconPlus from '@tabler/icons-react-native/IconPlus';
+import type { ReactElement } from 'react';
+import { QueuedPermitCard } from '../../components/domain/permits/QueuedPermitCard';
+import { ListScreen } from '../../components/layout/ListScreen';
+import { Button } from '../../components/ui/Button';
+import { Row } from '../../components/ui/Stack';
+import { useT } from '../../lib/i18n';
+import { usePages } from '../../lib/queries/hooks';
+import { useGo } from '../../lib/routes';
+import { useMay } from '../../lib/store/account';
+import { useSettledInPlace } from '../../lib/useSettledInPlace';
+
+export function PermitQueueScreen(): ReactElement {
+  const t = useT();
+  const go = useGo();
+  const pages = usePages(api.listPermitQueue);
+  const [items, keep] = useSettledInPlace(pages.items, 'requestedAt');
+  return (
+    <ListScreen
+      pages={{ ...pages, items }}
+      keyOf={({ id }) => id}
+      empty={t('permit.queueEmpty')}
+      emptyIcon={IconCircleCheck}
+      renderItem={(permit) => <QueuedPermitCard permit={permit} onDecided={keep} />}
+      footer={
+        useMay(api.issueHoliday) && (
+          <Row>
+            <Button
+              grow
+              kind="outline"
+              label={t('holiday.permits')}
+              onPress={() => go.to('Holiday')}
+            />
+            <Button
+              grow
+              kind="outline"
+              icon={IconPlus}
+              label={t('permit.new')}
+              onPress={() => go.to('PermitRequest')}
+            />
+          </Row>
+        )
+      }
+    />
+  );
+}
