@@ -1,14 +1,37 @@
-import type { Attention, SchoolZone, StudentHome } from '@pondok/core';
+import { dateAt, type Attention, type SchoolZone, type StudentHome } from '@pondok/core';
+import { sql } from 'kysely';
+import { IS_OWED } from './bills';
+import { prepared } from './prepared';
 import type { Db } from './store';
+import { countWaitingTransfers } from './transfers';
 
-export async function billsDueFrom(_db: Db, _studentId: string): Promise<StudentHome['bills']> {
-  return { count: 0, totalDue: 0 };
+const TOTAL_OUTSTANDING = sql<number>`coalesce(sum(outstanding), 0)`;
+
+const selectDue = prepared((db: Db, args: { studentId: string }) =>
+  db
+    .selectFrom('bills')
+    .select((row) => [row.fn.countAll<number>().as('count'), TOTAL_OUTSTANDING.as('totalDue')])
+    .where('studentId', '=', args.studentId)
+    .where(IS_OWED),
+);
+
+export async function billsDueFrom(db: Db, studentId: string): Promise<StudentHome['bills']> {
+  return (await selectDue(db, { studentId }))[0]!;
 }
 
 export async function billsAttention(
-  _db: Db,
-  _zone: SchoolZone,
-  _now: string,
+  db: Db,
+  zone: SchoolZone,
+  now: string,
 ): Promise<Attention['bills']> {
-  return { proofsWaiting: 0 };
+  const arrears = await db
+    .selectFrom('bills')
+    .select((row) => [
+      row.fn.count<number>('studentId').distinct().as('studentsInArrears'),
+      TOTAL_OUTSTANDING.as('arrears'),
+    ])
+    .where(IS_OWED)
+    .where('dueDate', '<', dateAt(zone, now))
+    .executeTakeFirstOrThrow();
+  return { proofsWaiting: await countWaitingTransfers(db), ...arrears };
 }
