@@ -1,11 +1,15 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
 import { createApp } from './app';
+import { createListener, urlOf } from './config/transport';
 import { JOBS } from './jobs';
 import { startJobs, type Job } from './jobs/schedule';
 import type { Services } from './lib/call';
+import { drainable } from './lib/drain';
+
+/** Longer than a proxy keeps an idle connection, and than the app waits between two polls. */
+const KEEP_ALIVE_MS = 65_000;
 
 export interface Running {
   url: string;
@@ -17,19 +21,25 @@ export async function listen(
   services: Services,
   { before, jobs = JOBS }: { before?: RequestHandler; jobs?: Job[] } = {},
 ): Promise<Running> {
-  const { host, port } = services.settings;
-  const server = createServer(createApp(services, before)).listen(port, host);
-  await once(server, 'listening');
+  const { settings } = services;
+  const server = createListener(settings).on('request', createApp(services, before));
+  server.keepAliveTimeout = KEEP_ALIVE_MS;
+  const drain = drainable(server);
+  await once(server.listen(settings.port, settings.host), 'listening');
   const stopJobs = startJobs(services, jobs);
   return {
-    url: `http://${host}:${(server.address() as AddressInfo).port}`,
+    url: urlOf(settings, (server.address() as AddressInfo).port),
     async stop() {
-      await Promise.all([once(server.close(), 'close'), stopJobs()]);
+      await Promise.all([drain(), stopJobs()]);
       await services.store.close();
     },
   };
 }
 
 export function stopOnSignal({ stop }: Running): void {
-  for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => void stop());
+  // Under npm one Ctrl-C arrives twice, and the second must not cut the first short.
+  let stopping: Promise<void> | undefined;
+  for (const signal of ['SIGTERM', 'SIGINT']) {
+    process.on(signal, () => (stopping ??= stop().then(() => process.exit(0))));
+  }
 }

@@ -1,22 +1,23 @@
+import { upgradeDatabase } from '../backups/upgrade';
 import type { Settings } from '../config/settings';
+import { requireEncryption } from '../config/transport';
 import { makeFirstAdmin } from '../controllers/setup';
 import { listen, stopOnSignal } from '../listen';
-import { migrate } from '../models/migrate';
 import { openStore } from '../models/openStore';
 import { hasAnyUser } from '../models/users';
 import { createServices } from '../services';
 
 export async function serve(settings: Settings): Promise<void> {
-  const store = await openStore(settings);
-  await migrate(store);
-  const services = createServices(settings, store);
+  requireEncryption(settings);
+  const services = createServices(settings, await openStore(settings));
+  await upgradeDatabase(services);
   await makeFirstAdmin(services);
+  const isSetUp = await hasAnyUser(services.store.db);
   const running = await listen(services);
   stopOnSignal(running);
-  if (!(await hasAnyUser(store.db))) {
-    console.log(
-      `Set up your school with this one-time link:\n  ${running.url}/app/setup?code=${services.setupCode}`,
-    );
+  if (!isSetUp) {
+    const link = `${settings.publicUrl ?? running.url}/app/setup?code=${services.setupCode}`;
+    console.log(`Set up your school with this one-time link:\n  ${link}`);
   }
   console.log(`Pondok is serving at ${running.url}`);
 }

@@ -1,14 +1,14 @@
 import { messageOf, problems, type ErrorReply, type ProblemCode } from '@pondok/core';
 import type { ErrorRequestHandler } from 'express';
+import { isOutage } from '../lib/outage';
 import { Refusal } from '../lib/refusal';
 import { sendJson } from './reply';
 
 const UNIQUE_VIOLATION = /^(23505|SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY))$/;
-const DATABASE_OUT_OF_REACH = /^(SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY)|08|53|57P|ECONN|EPIPE)/;
 
 function problemOf(error: { code?: unknown; status?: unknown }): ProblemCode {
   if (UNIQUE_VIOLATION.test(String(error.code))) return 'conflict';
-  if (DATABASE_OUT_OF_REACH.test(String(error.code))) return 'unavailable';
+  if (isOutage(error)) return 'unavailable';
   if (typeof error.status === 'number' && error.status < 500) {
     return error.status === 404 ? 'not_found' : 'unreadable';
   }
@@ -18,6 +18,7 @@ function problemOf(error: { code?: unknown; status?: unknown }): ProblemCode {
 /** The kind of an error and where it arose. Its message may quote a row, so that is left out. */
 export function describeFault(error: unknown): string {
   const { name, code, stack } = Object(error) as { name?: string; code?: string; stack?: string };
+  if (isOutage(error)) return `the database is unavailable: ${code ?? 'connection lost'}`;
   const frames = stack?.split('\n').filter((line) => /^\s+at /.test(line)) ?? [];
   return [`${name} ${code ?? ''}`, ...frames].join('\n');
 }
@@ -42,6 +43,7 @@ export function answerErrors(log: (line: string) => void): ErrorRequestHandler {
     const refusal = error instanceof Refusal ? error : new Refusal(problemOf(Object(error)));
     const [status] = problems[refusal.code];
     if (status >= 500) log(describeFault(error));
+    if (status === 503) response.setHeader('Retry-After', '10');
     sendJson(response, status, JSON.stringify(replyFor(refusal)));
   };
 }

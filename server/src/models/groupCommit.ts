@@ -14,9 +14,9 @@ export interface WriteQueue {
 
 /**
  * Writes that wait together share one commit, and so one sync to disk. Each runs under its own
- * savepoint, and none is answered before that commit.
+ * savepoint, and none is answered before that commit. `beforeCommit` may throw to fail them all.
  */
-export function groupCommit(database: Database): WriteQueue {
+export function groupCommit(database: Database, beforeCommit: () => void): WriteQueue {
   const begin = database.prepare('begin immediate');
   const commit = database.prepare('commit');
   const savepoint = database.prepare('savepoint one_write');
@@ -53,6 +53,7 @@ export function groupCommit(database: Database): WriteQueue {
       begin.run();
       const answers: (() => void)[] = [];
       for (const waiting of batch) answers.push(await attempt(waiting));
+      beforeCommit();
       commit.run();
       for (const answer of answers) answer();
     } catch (error) {

@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { Kysely } from 'kysely';
 import { groupCommit } from './groupCommit';
@@ -6,6 +7,15 @@ import type { Store, Tx } from './store';
 import type { Tables } from './tables';
 
 export const IN_MEMORY = ':memory:';
+
+/** SQLite goes on writing to a file that has been deleted or replaced, and those writes are lost. */
+function requireSameFile(file: string): () => void {
+  const opened = statSync(file).ino;
+  return () => {
+    if (statSync(file, { throwIfNoEntry: false })?.ino === opened) return;
+    throw new Sqlite.SqliteError('The database file is gone', 'SQLITE_READONLY_DBMOVED');
+  };
+}
 
 export function openSqliteStore(file: string): Store {
   const writing = new Sqlite(file);
@@ -19,7 +29,7 @@ export function openSqliteStore(file: string): Store {
   // A second connection sees only what is committed; a database in memory can have just one.
   const reading = file === IN_MEMORY ? writing : new Sqlite(file, { readonly: true });
   const writer = new Kysely<Tables>({ dialect: sqliteDialect(writing) });
-  const queue = groupCommit(writing);
+  const queue = groupCommit(writing, file === IN_MEMORY ? () => {} : requireSameFile(file));
   return {
     engine: 'sqlite',
     db: new Kysely<Tables>({ dialect: sqliteDialect(reading) }),

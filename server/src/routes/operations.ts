@@ -1,3 +1,5 @@
-import type { Route } from './route';
+import { api } from '@pondok/core';
+import { getApiDescription } from '../controllers/apiDescription';
+import { route, type Route } from './route';
 
-export const operationsRoutes: Route[] = [];
+export const operationsRoutes: Route[] = [route(api.getApiDescription, getApiDescription)];
