@@ -90,6 +90,32 @@ test('the percentage is over the sessions taken while the student was in the cla
   );
 });
 
+test('a student away on a permit starts as permitted or sick, until back', async () => {
+  const { students, addSession, roll, admin, setNow } = await startClass();
+  const permits = [];
+  for (const [index, type] of ['home', 'sick'].entries()) {
+    const permit = await ok(
+      admin.post('/permits', {
+        studentId: students[index].id,
+        type,
+        startAt: '2026-03-10T12:00:00Z',
+        expectedReturnAt: '2026-03-12T10:00:00Z',
+        reason: 'Contoh',
+      }),
+    );
+    permits.push(await ok(admin.post(`/permits/${permit.id}/approve`)));
+  }
+  const starting = async (date) =>
+    (await roll(await addSession({ date }))).map(({ startingMark }) => startingMark);
+  expect(await starting('2026-03-09')).toEqual(['present', 'present', 'present']);
+  expect(await starting('2026-03-10')).toEqual(['permitted', 'sick', 'present']);
+  setNow('2026-03-11T03:00:00Z');
+  await ok(admin.post(`/permits/${permits[0].id}/return`));
+  setNow('2026-03-11T12:30:00Z');
+  expect(await starting('2026-03-11')).toEqual(['present', 'sick', 'present']);
+  expect(await starting('2026-03-10')).toEqual(['permitted', 'sick', 'present']);
+});
+
 test('a student account sees its classes’ sessions and only its own marks', async () => {
   const { students, addSession, mark, addAccount } = await startClass();
   const session = await addSession();

@@ -29,7 +29,6 @@ export const plainWords = {
 
   'pocket.title': ['Pocket money', 'Uang saku'],
   'pocket.balance': ['Balance', 'Saldo'],
-  'pocket.balanceIs': ['Balance: {{amount}}', 'Saldo: {{amount}}'],
   'pocket.empty': ['No transactions yet', 'Belum ada transaksi'],
   'pocket.in': ['Top-up', 'Masuk'],
   'pocket.out': ['Spend', 'Keluar'],
@@ -37,7 +36,7 @@ export const plainWords = {
   'pocket.add.out': ['Add spend', 'Catat keluar'],
   'pocket.entry': ['Pocket money entry', 'Catat uang saku'],
   'pocket.amount': ['Amount', 'Jumlah'],
-  'pocket.find': ['Find a student’s balance', 'Cari saldo santri'],
+  'pocket.find': ['Choose a student', 'Pilih santri'],
   'pocket.latest': ['Latest transactions', 'Transaksi terbaru'],
   'pocket.undo': ['Undo entry', 'Batalkan catatan'],
   'pocket.undoHint': [
@@ -77,7 +76,6 @@ export const plainWords = {
     'Of 1 session. Permitted and sick count as attended.',
     'Dari 1 pertemuan. Izin dan sakit dihitung hadir.',
   ],
-  'diniyah.grades': ['Grades', 'Nilai'],
   'diniyah.gradesTitle': ['Diniyah grades', 'Nilai Diniyah'],
   'diniyah.openSheet': ['Show the class', 'Tampilkan kelas'],
   'diniyah.scoreHint': [
@@ -88,7 +86,8 @@ export const plainWords = {
   'diniyah.saveGrades': ['Save grades', 'Simpan nilai'],
   'diniyah.gradesSaved': ['Grades saved', 'Nilai tersimpan'],
   'diniyah.noGrades': ['No grades yet', 'Belum ada nilai'],
-  'diniyah.average': ['Average {{score}}', 'Rata-rata {{score}}'],
+  'diniyah.average': ['Average', 'Rata-rata'],
+  'diniyah.recent': ['{{label}}, used lately', '{{label}}, yang terakhir dipakai'],
   'mark.present': ['Present', 'Hadir'],
   'mark.permitted': ['Permitted', 'Izin'],
   'mark.sick': ['Sick', 'Sakit'],
@@ -100,6 +99,9 @@ export const plainWords = {
   'safekeeping.empty.held': ['No items held', 'Tidak ada barang titipan'],
   'safekeeping.empty.returned': ['No items returned yet', 'Belum ada barang yang dikembalikan'],
   'safekeeping.add': ['Add item', 'Tambah barang'],
+  'safekeeping.find': ['Find a student’s items', 'Cari titipan santri'],
+  'safekeeping.photoOf': ['Photo of the item', 'Foto barang'],
+  'safekeeping.returnedDate': ['Returned on', 'Tanggal kembali'],
   'safekeeping.description': ['Description', 'Keterangan barang'],
   'safekeeping.photo': ['Photo (optional)', 'Foto (boleh kosong)'],
   'safekeeping.receivedDate': ['Received date', 'Tanggal diterima'],
@@ -127,7 +129,6 @@ export const plainWords = {
   'recaps.short.permitted': ['Pe', 'I'],
   'recaps.short.sick': ['S', 'S'],
   'recaps.short.absent': ['A', 'A'],
-  'recaps.total': ['Total', 'Total'],
 } satisfies Words;
 
 export const plainRefusals: Refusals<
