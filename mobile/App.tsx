@@ -5,9 +5,11 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './components/layout/ErrorBoundary';
 import { Gate } from './components/layout/Gate';
 import { Overlays } from './components/layout/Overlays';
 import { serverUrl, setupCode } from './lib/device/address';
+import { identifyInReports } from './lib/device/crashReports';
 import { useT } from './lib/i18n';
 import { useSession } from './lib/store/account';
 import { dropSession, restoreSession } from './lib/store/session';
@@ -19,10 +21,12 @@ import { SignInScreen } from './screens/common/SignInScreen';
 
 function CurrentScreen(): ReactElement | null {
   const { account, expired } = useSession();
+  const userId = account?.user.id ?? '';
   useEffect(() => {
-    void restoreSession();
+    if (!useSession.getState().account) void restoreSession();
     return watchConnection();
   }, []);
+  useEffect(() => identifyInReports(userId), [userId]);
   useEffect(() => {
     if (expired) void dropSession();
   }, [expired]);
@@ -41,8 +45,10 @@ export function App(): ReactElement {
   return (
     <SafeAreaProvider>
       <StatusBar style="light" />
-      {(hasFonts || fontError) &&
-        (serverUrl() ? <CurrentScreen /> : <Gate subtitle={t('error.noServer')} />)}
+      <ErrorBoundary>
+        {(hasFonts || fontError) &&
+          (serverUrl() ? <CurrentScreen /> : <Gate subtitle={t('error.noServer')} />)}
+      </ErrorBoundary>
       <Overlays />
     </SafeAreaProvider>
   );

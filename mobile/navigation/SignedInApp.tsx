@@ -16,6 +16,7 @@ import { createAccountCache } from '../lib/queries/cache';
 import { MenuContext } from '../lib/routes';
 import { AccountContext, type Account } from '../lib/store/account';
 import { useColors } from '../lib/theme';
+import { usePrayerReminders } from '../lib/usePrayerReminders';
 import { linkingFor, planFor } from './plan';
 import { RoleNavigator } from './RoleNavigator';
 
@@ -28,6 +29,7 @@ export function SignedInApp({ account }: { account: Account }): ReactElement | n
     return { opened: account, client: createAccountCache(), plan, linking: linkingFor(plan) };
   });
   const [stage, setStage] = useState<'loading' | 'loaded' | 'navigable'>('loading');
+  usePrayerReminders(account);
 
   useEffect(() => {
     const started = startAccountServices(opened, client).finally(() => setStage('loaded'));

@@ -2,6 +2,21 @@ import type { PushMessage } from '@pondok/core';
 import * as Notifications from 'expo-notifications';
 
 const INBOX_CHANNEL = 'inbox';
+const PRAYER_CHANNEL = 'prayer';
+
+export interface Reminder {
+  title: string;
+  body: string;
+  at: Date;
+}
+
+let lastChange: Promise<unknown> = Promise.resolve();
+
+/** Changes to the schedule take turns, so that none doubles or outlives a sign-out. */
+function inTurn(change: () => Promise<unknown>): Promise<unknown> {
+  lastChange = lastChange.then(change, change);
+  return lastChange;
+}
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -43,6 +58,35 @@ export function onNotificationTap(open: (message: PushMessage) => void): () => v
 }
 
 export async function clearNotifications(): Promise<void> {
-  await Notifications.cancelAllScheduledNotificationsAsync();
+  await inTurn(Notifications.cancelAllScheduledNotificationsAsync);
   await Notifications.dismissAllNotificationsAsync();
+}
+
+export async function replaceReminders(reminders: Reminder[], channelName: string): Promise<void> {
+  await inTurn(async () => {
+    await Notifications.setNotificationChannelAsync(PRAYER_CHANNEL, {
+      name: channelName,
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+    for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+      if (identifier.startsWith(PRAYER_CHANNEL))
+        await Notifications.cancelScheduledNotificationAsync(identifier);
+    }
+    // iOS refuses a time that has just passed.
+    for (const { at, ...words } of reminders.filter(({ at }) => at > new Date())) {
+      await Notifications.scheduleNotificationAsync({
+        identifier: `${PRAYER_CHANNEL}:${at.toISOString()}`,
+        content: { ...words, sound: true },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: at,
+          channelId: PRAYER_CHANNEL,
+        },
+      });
+    }
+  });
+}
+
+export async function areNotificationsDenied(): Promise<boolean> {
+  return !(await Notifications.getPermissionsAsync()).granted;
 }

@@ -1,5 +1,6 @@
 import type { PushMessage } from '@pondok/core';
 import { toast } from '../store/overlays';
+import type { Reminder } from './notifications';
 
 let openMessage: ((message: PushMessage) => void) | undefined;
 
@@ -16,3 +17,9 @@ export function onNotificationTap(open: (message: PushMessage) => void): () => v
 }
 
 export async function clearNotifications(): Promise<void> {}
+
+export async function replaceReminders(_reminders: Reminder[], _channel: string): Promise<void> {}
+
+export async function areNotificationsDenied(): Promise<boolean> {
+  return false;
+}

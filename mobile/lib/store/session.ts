@@ -1,9 +1,12 @@
 import { api, type SignedIn } from '@pondok/core';
+import { create } from 'zustand';
 import { forgetOpenedLink } from '../device/address';
+import { reportError } from '../device/crashReports';
 import { clearNotifications } from '../device/notifications';
 import { tokenVault } from '../device/tokenVault';
 import { forgetReplies, request } from '../http';
 import { useSession, type Account } from './account';
+import { hasBiometricLock } from './biometricLock';
 import { usePreferences } from './preferences';
 import { CACHE, forgetAllUnder, readStored, store } from './storage';
 
@@ -11,17 +14,33 @@ const PROFILE = `${CACHE}profile`;
 
 type Profile = Omit<Account, 'token'>;
 
-/** Needs no signal. A token that cannot be read just now is left in place for the next start. */
+/** A stored session that is not open yet, and why. */
+export const useHeldSession = create<{ held: 'locked' | 'unreadable' | null; email: string }>(
+  () => ({ held: null, email: '' }),
+);
+
+/** Needs no signal, and no unlock: the background inbox check has nobody to ask. */
 export async function readStoredAccount(): Promise<Account | null> {
-  const [token, profile] = await Promise.all([
-    tokenVault.read().catch(() => null),
-    readStored<Profile>(PROFILE),
-  ]);
+  const [token, profile] = await Promise.all([tokenVault.read(), readStored<Profile>(PROFILE)]);
   return token && profile ? { token, ...profile } : null;
 }
 
-export async function restoreSession(): Promise<void> {
-  useSession.setState({ account: await readStoredAccount() });
+/** A token that is locked, or cannot be read just now, stays in place for another try. */
+export async function restoreSession(unlock = async () => false): Promise<void> {
+  try {
+    const user = (await readStored<Profile>(PROFILE))?.user;
+    const isLocked = user && (await hasBiometricLock(user)) && !(await unlock());
+    const account = isLocked ? null : await readStoredAccount();
+    useHeldSession.setState({
+      held: isLocked ? 'locked' : null,
+      email: (isLocked && user.email) || '',
+    });
+    useSession.setState({ account });
+  } catch (error) {
+    reportError(error);
+    useHeldSession.setState({ held: 'unreadable' });
+    useSession.setState({ account: null });
+  }
 }
 
 export async function beginSession({ token, user }: SignedIn): Promise<void> {
@@ -30,6 +49,7 @@ export async function beginSession({ token, user }: SignedIn): Promise<void> {
   await Promise.all([tokenVault.write(token), store(PROFILE, { user, school })]);
   if (user.language) usePreferences.setState({ language: user.language });
   useSession.setState({ account: { token, user, school }, expired: false });
+  useHeldSession.setState({ held: null, email: '' });
 }
 
 /** Call with the reply of anything that changes the account or the school. */

@@ -1,6 +1,7 @@
 import { api } from '@pondok/core';
 import type { ReactElement } from 'react';
 import { DemoSwitch, useServerFacts } from '../../components/domain/DemoPanel';
+import { HeldSession } from '../../components/domain/settings/HeldSession';
 import { Submit } from '../../components/forms/FormScreen';
 import { Labelled } from '../../components/forms/Labelled';
 import { EmailField, PasswordField } from '../../components/forms/TextFields';
@@ -13,7 +14,7 @@ import { useCheckedForm } from '../../lib/forms';
 import { request } from '../../lib/http';
 import { problemText, useT } from '../../lib/i18n';
 import { useSession } from '../../lib/store/account';
-import { beginSession } from '../../lib/store/session';
+import { beginSession, useHeldSession } from '../../lib/store/session';
 
 export function SignInScreen(): ReactElement {
   const t = useT();
@@ -21,7 +22,7 @@ export function SignInScreen(): ReactElement {
   const expired = useSession((session) => session.expired);
   const form = useCheckedForm(api.signIn.body, {
     worksOffline: true,
-    defaults: { email: '', password: '' },
+    defaults: { email: useHeldSession.getState().email, password: '' },
     onSubmit: async (body) => beginSession(await request(api.signIn, { body })),
   });
   function signInAs(credentials: { email: string; password: string }): void {
@@ -30,6 +31,7 @@ export function SignInScreen(): ReactElement {
   }
   return (
     <Gate subtitle={t('signIn.tagline')}>
+      <HeldSession />
       {server.setupNeeded && <Banner tone="blue" text={t('signIn.setupNeeded')} />}
       {expired && <Banner tone="blue" text={problemText('signed_out')} />}
       {server.demo && (
