@@ -3,11 +3,10 @@ import Constants, { ExecutionEnvironment } from 'expo-constants';
 
 let firebase: typeof Crashlytics | undefined;
 
-/** Firebase's native code is only in a build made with the school's Google files. */
+/** Loaded late, since its native code is only in a build made with the school’s Google files. */
 export function startCrashReports(): void {
   const isExpoGo = Constants.executionEnvironment === ExecutionEnvironment.StoreClient;
   if (isExpoGo || !Constants.expoConfig?.extra?.crashReports) return;
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- importing it throws elsewhere
   firebase = require('@react-native-firebase/crashlytics');
   // Making the instance installs its handlers for uncaught errors and rejections.
   firebase?.getCrashlytics();
