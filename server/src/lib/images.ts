@@ -31,7 +31,8 @@ async function redraw(file: Buffer, type: CleanImage['type']): Promise<CleanImag
   } as const;
   const bytes = await sharp(file, options)
     .resize(STORED_BOX)
-    .toFormat(type === 'image/png' ? 'png' : 'jpeg')
+    // Optimised JPEG coding would hold the whole image in memory.
+    .toFormat(type === 'image/png' ? 'png' : 'jpeg', { optimiseCoding: false })
     .toBuffer()
     .catch(() => Promise.reject(new Refusal('not_an_image')));
   const thumbnail = await sharp(bytes)
