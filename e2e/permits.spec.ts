@@ -56,7 +56,7 @@ test('acceptance check 7: late permit', async ({ page, school }) => {
   await enter(page, 'Due back', fromNow(-MINUTE_MS));
   await field(page, 'Reason').fill('Periksa gigi');
   await button(page, 'Send request').click();
-  await button(page, `Approve: ${student.fullName}`).click();
+  await button(page, `Approve: ${student.fullName}`).dblclick({ delay: 400 });
   await expect(text(page, /^Late$/)).toBeVisible(JOB);
   await expect(text(page, 'Missed the deadline')).toBeVisible();
 });

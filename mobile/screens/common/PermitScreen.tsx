@@ -1,5 +1,5 @@
 import { api, isAwayOn, permitAllows, type Permit } from '@pondok/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { PermitAmendments } from '../../components/domain/permits/PermitAmendments';
 import {
   CallButton,
@@ -10,6 +10,7 @@ import { PermitPass } from '../../components/domain/permits/PermitPass';
 import {
   PERMIT_ICONS,
   PermitLateness,
+  PermitOutcome,
   PermitPill,
 } from '../../components/domain/permits/PermitRow';
 import { PermitTimeline } from '../../components/domain/permits/PermitTimeline';
@@ -55,13 +56,16 @@ function PermitFacts({ permit, now }: { permit: Permit; now: string }): ReactEle
 function StaffButtons({ permit, now }: { permit: Permit; now: string }): ReactElement {
   const { role } = useUser();
   const { data: summary } = usePermitSummary(permit.studentId);
+  const [isDecidedHere, setDecidedHere] = useState(false);
   const contact = permit.collectorPhone
     ? { name: permit.collectorName, phone: permit.collectorPhone }
     : summary?.contact;
+  // "Mark returned" must not appear under the thumb that has just tapped "Approve".
+  if (isDecidedHere) return <PermitOutcome permit={permit} />;
   if (permitAllows(permit, 'approve', role, now))
     return (
       <Row>
-        <DecisionButtons permit={permit} />
+        <DecisionButtons permit={permit} onDone={() => setDecidedHere(true)} />
       </Row>
     );
   return (

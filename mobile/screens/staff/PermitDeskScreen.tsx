@@ -37,7 +37,7 @@ export function PermitDeskScreen(): ReactElement {
             { value: 'history', label: t('permit.history') },
           ]}
         />
-        {view !== 'away' && Boolean(permits?.late) && (
+        {view === 'requests' && Boolean(permits?.late) && (
           <Banner
             tone="red"
             text={t('permit.lateCount', { n: permits?.late })}
