@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import readExcelFile from 'read-excel-file/node';
 import { expect, test } from 'vitest';
 import { deliveryJob } from '../src/jobs/delivery';
 import { readSchool } from '../src/models/school';
@@ -71,6 +72,8 @@ test('six hundred permits turning late together ring an admin once, with a count
   await deliver();
   expect(rings.filter(([token]) => token === 'office')).toEqual([['office', 'permit_late', 600]]);
   expect((await ok(admin.get('/attention'))).permits).toMatchObject({ away: 600, late: 600 });
+  const [{ data }] = await readExcelFile(await ok(admin.get('/permits/export?status=late')));
+  expect(new Set(data.slice(1).map(([nis]) => nis)).size).toBe(600);
 });
 
 test('returns are ticked off in bulk, skipping those that cannot take one', async () => {

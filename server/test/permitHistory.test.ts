@@ -55,6 +55,19 @@ test('the history is searched by name, class, type, status and overlapping dates
   }
 });
 
+test('a date finds permits that began months before it', async () => {
+  const { admin, grant, act, addStudent, runJob } = await startGate();
+  const found = async () => reasonsOf(await admin.all('/permits?from=2027-03-09&to=2027-03-09'));
+  await grant({ reason: 'long late', ...period(-9000, -8990) });
+  await runJob();
+  expect(await found()).toEqual(['long late']);
+  const { id: studentId } = await addStudent();
+  await ok(
+    act(await grant({ reason: 'long ill', studentId, ...period(-12_000, -11_990) }), 'return'),
+  );
+  expect(await found()).toEqual(['long late', 'long ill']);
+});
+
 test('a guardian reads only their own child’s permits', async () => {
   const { guardian, admin, umar } = await startHistory();
   expect(reasonsOf(await guardian.all('/permits'))).toEqual(['errand', 'refused', 'overstay']);
@@ -122,7 +135,7 @@ test('who was away during a span follows the real returns', async () => {
 
 test('the export holds what the search finds, in the school’s time, with text kept as text', async () => {
   const { leader, grant } = await startHistory();
-  await grant({ reason: '=1+1' });
+  await grant({ reason: '=1+1 <b> & “عيد”' });
   const reply = await leader.get('/permits/export?classGroup=7A&type=home&language=en');
   expect(reply.headers.get('content-disposition')).toContain('permits-2027-03-10.xlsx');
   const [{ data }] = await readExcelFile(reply.body);
@@ -130,7 +143,7 @@ test('the export holds what the search finds, in the school’s time, with text 
     .slice(1)
     .map((row) => Object.fromEntries(row.map((cell, at) => [data[0][at], cell])));
   expect(rows).toMatchObject([
-    { Reason: '=1+1', Status: 'Approved' },
+    { Reason: '=1+1 <b> & “عيد”', Status: 'Approved' },
     { Reason: 'refused', Status: 'Rejected', 'Minutes late': null },
     {
       'Leaves (WIB)': '2027-03-01 05:00',

@@ -27,10 +27,14 @@ function HolidayForm({ onIssued }: { onIssued: (outcome: HolidayOutcome) => void
   const words = usePermitText();
   const issuing = useAction(api.issueHoliday);
   const [classGroup, setClassGroup] = useState<string>();
+  // A retry finishes the same holiday, but one with other dates must not pass for it.
+  const [ids] = useState(() => new Map<string, string>());
   const form = useCheckedForm(holidayBody, {
-    defaults: { id: newId(), reason: '' },
+    defaults: { reason: '' },
     async onSubmit(fields) {
-      const body = { ...fields, classGroup };
+      const terms = JSON.stringify([fields, classGroup]);
+      if (!ids.has(terms)) ids.set(terms, newId());
+      const body = { ...fields, classGroup, id: ids.get(terms) };
       const { created, skipped } = await request(api.issueHoliday, {
         body: { ...body, preview: true },
       });

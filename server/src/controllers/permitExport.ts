@@ -10,13 +10,13 @@ import {
 } from '@pondok/core';
 import type { Answer, Call } from '../lib/call';
 import { Refusal } from '../lib/refusal';
-import { spreadsheet, type Column } from '../lib/spreadsheet';
-import { readEveryPage } from '../models/paging';
+import type { Column } from '../lib/spreadsheet';
+import { streamedSpreadsheet } from '../lib/streamedSpreadsheet';
 import { searchPermits } from '../models/permitSearch';
 import { readSchool } from '../models/school';
 
-/** A workbook is built in memory. */
-const MAX_EXPORT_ROWS = 20_000;
+/** The app gives up on a request after 15 seconds. */
+const MAX_EXPORT_ROWS = 50_000;
 
 const en = {
   file: 'permits',
@@ -105,15 +105,14 @@ export async function exportPermits(
   call: Call<typeof api.exportPermits>,
 ): Answer<typeof api.exportPermits> {
   const { store, query, now } = call;
+  const school = await readSchool(store.db);
+  const words = WORDS[query.language];
+  const name = `${words.file}-${dateAt(school, now)}.xlsx`;
   let rows = 0;
-  const permits = await readEveryPage(async (request) => {
-    const page = await searchPermits(store.db, call, { ...query, ...request });
+  return streamedSpreadsheet(name, columnsFor(words, school, now), async (cursor) => {
+    const page = await searchPermits(store.db, call, { ...query, limit: 250, cursor });
     rows += page.items.length;
     if (rows > MAX_EXPORT_ROWS) throw new Refusal('too_many_permits');
     return page;
   });
-  const school = await readSchool(store.db);
-  const words = WORDS[query.language];
-  const name = `${words.file}-${dateAt(school, now)}.xlsx`;
-  return spreadsheet(name, columnsFor(words, school, now), permits);
 }

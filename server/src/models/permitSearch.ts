@@ -1,6 +1,7 @@
 import {
   instantAfter,
   instantOf,
+  shiftMonth,
   type Page,
   type Permit,
   type PermitFilters,
@@ -36,6 +37,31 @@ async function ofStudents(db: Db, { q, classGroup }: StudentFilters): Promise<Ex
   return visibleTo({ studentIds: some.map(({ id }) => id) }, 'studentId');
 }
 
+// The expression of the index permits_by_months_spanned.
+const MONTHS_SPANNED = sql<number | null>`
+  cast(substr(coalesce("returnedAt", "expectedReturnAt"), 1, 4) as integer) * 12
+  + cast(substr(coalesce("returnedAt", "expectedReturnAt"), 6, 2) as integer)
+  - cast(substr("startAt", 1, 4) as integer) * 12 - cast(substr("startAt", 6, 2) as integer)`;
+
+/** The longest permit and the oldest late one tell how far back to look, which spares the years before. */
+async function stillRunningAt(db: Db, instant: string): Promise<Expression<SqlBool>> {
+  const permits = db.selectFrom('permits');
+  const { months, oldestLate } = await db
+    .selectNoFrom([
+      permits.select(sql<number | null>`max(${MONTHS_SPANNED})`.as('most')).as('months'),
+      permits
+        .select('startAt')
+        .where('status', '=', 'late')
+        .orderBy('startAt')
+        .limit(1)
+        .as('oldestLate'),
+    ])
+    .executeTakeFirstOrThrow();
+  const month = shiftMonth(instant.slice(0, 7), -(months ?? 0));
+  const earliest = oldestLate && oldestLate.slice(0, 7) < month ? oldestLate : `${month}-01`;
+  return sql`"startAt" >= ${earliest} and ${lastsUntil(instant)}`;
+}
+
 async function named(db: Db, page: Page<{ id: string }>): Promise<Page<Permit>> {
   return { ...page, items: await readPermits(db, page.items) };
 }
@@ -54,7 +80,7 @@ export async function searchPermits(
     .where(await ofStudents(db, filters))
     .where(isQueue ? isPending : matching(['status', '=', status]))
     .where(matching(['type', '=', type], ['startAt', '<', to && instantAfter(school, to)]))
-    .where(from ? lastsUntil(instantOf(school, from)) : matching());
+    .where(from ? await stillRunningAt(db, instantOf(school, from)) : matching());
   return named(db, await readPage(keys, isQueue ? QUEUE : HISTORY, filters));
 }
 

@@ -27,6 +27,11 @@ export const permits = statements(`
   create index permits_by_student on permits ("studentId", "startAt", id);
   create index permits_by_start on permits ("startAt", id, status, "returnedAt", "expectedReturnAt", type);
   create index permits_by_status on permits (status, "startAt", id, "returnedAt", "expectedReturnAt", type);
+  create index permits_by_months_spanned on permits ((
+    cast(substr(coalesce("returnedAt", "expectedReturnAt"), 1, 4) as integer) * 12
+    + cast(substr(coalesce("returnedAt", "expectedReturnAt"), 6, 2) as integer)
+    - cast(substr("startAt", 1, 4) as integer) * 12 - cast(substr("startAt", 6, 2) as integer)
+  ));
   create index permits_by_holiday on permits ("holidayId", "studentId") where "holidayId" is not null;
 
   create table "permitEvents" (
