@@ -75,7 +75,8 @@ async function readReply(target: Endpoint, response: Response): Promise<unknown>
   if (!response.ok || !target.download) return response.json();
   return {
     name:
-      /filename="(.+?)"/.exec(response.headers.get('content-disposition') ?? '')?.[1] ?? 'pondok',
+      /filename="?([^";]+)/.exec(response.headers.get('content-disposition') ?? '')?.[1] ??
+      'pondok',
     type: response.headers.get('content-type') ?? target.download,
     bytes: new Uint8Array(await response.arrayBuffer()),
   };
