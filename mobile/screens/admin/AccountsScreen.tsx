@@ -60,6 +60,7 @@ export function AccountsScreen(): ReactElement {
         <>
           <SearchBox label={t('account.search')} value={search} onChange={setSearch} />
           <Chips<Role | undefined>
+            fill
             label={t('account.role')}
             options={[{ value: undefined, label: t('all') }, ...roles]}
             value={role}
