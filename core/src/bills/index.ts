@@ -22,6 +22,7 @@ export const billsProblems = {
   payment_decided: [409, 'This payment has already been decided'],
   payment_not_confirmed: [409, 'This payment is not confirmed'],
   unknown_bill: [422, 'There is no such bill'],
+  no_bill_chosen: [422, 'Choose at least one bill'],
   bill_listed_twice: [422, 'A bill can be in a transfer only once'],
   not_in_transfer: [422, 'This payment is not part of the transfer'],
   nobody_to_bill: [422, 'There is no active student to bill'],

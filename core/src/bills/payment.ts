@@ -72,7 +72,7 @@ const partFields = z.object({ billId: idField, amount: rupiahField });
 export const newTransferSchema = proofFields.extend({
   parts: z
     .array(partFields)
-    .min(1)
+    .min(1, 'no_bill_chosen')
     .max(MAX_BILLS_IN_TRANSFER)
     .refine(
       (parts) => new Set(parts.map(({ billId }) => billId)).size === parts.length,

@@ -1,0 +1,51 @@
+import { api, BILL_STATUSES, type BillStatus } from '@pondok/core';
+import IconReceipt from '@tabler/icons-react-native/IconReceipt';
+import { useState, type ReactElement } from 'react';
+import { ClassFilter } from '../../components/domain/ClassFilter';
+import { BillRow } from '../../components/domain/bills/BillRows';
+import { PeriodFilter } from '../../components/domain/bills/FinanceSummary';
+import { ListScreen } from '../../components/layout/ListScreen';
+import { SearchBox, Select } from '../../components/ui/Input';
+import { Column, Row } from '../../components/ui/Stack';
+import { useT } from '../../lib/i18n';
+import { usePages } from '../../lib/queries/hooks';
+import { useDebounced } from '../../lib/useDebounced';
+
+export function AllBillsScreen(): ReactElement {
+  const t = useT();
+  const [search, setSearch] = useState('');
+  const [status, setStatus] = useState<BillStatus | ''>('');
+  const [classGroup, setClassGroup] = useState<string>();
+  const [month, setMonth] = useState<string>();
+  const q = useDebounced(search);
+  const query = { q, month, classGroup, status: status || undefined };
+  const statuses = BILL_STATUSES.map((value) => ({ value, label: t(`bill.${value}`) }));
+  return (
+    <ListScreen
+      pages={usePages(api.listBills, { query }, { keepPrevious: true, fleeting: Boolean(q) })}
+      keyOf={({ id }) => id}
+      empty={t('bill.none')}
+      emptyIcon={IconReceipt}
+      header={
+        <>
+          <SearchBox label={t('students.search')} value={search} onChange={setSearch} />
+          <Row>
+            <Column grow>
+              <Select<BillStatus | ''>
+                label={t('bill.status')}
+                options={[{ value: '', label: t('bill.anyStatus') }, ...statuses]}
+                value={status}
+                onChange={setStatus}
+              />
+            </Column>
+            <Column grow>
+              <ClassFilter value={classGroup} onChange={setClassGroup} />
+            </Column>
+          </Row>
+          <PeriodFilter month={month} onChange={setMonth} />
+        </>
+      }
+      renderItem={(bill) => <BillRow named bill={bill} />}
+    />
+  );
+}
