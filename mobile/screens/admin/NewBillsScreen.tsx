@@ -8,6 +8,7 @@ import { RunPreviewSheet } from '../../components/domain/bills/RunPreviewSheet';
 import { ChipsField, PickerField } from '../../components/forms/ChoiceFields';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { StudentField } from '../../components/forms/StudentField';
+import { newId } from '../../lib/device/ids';
 import { useCheckedForm } from '../../lib/forms';
 import { request } from '../../lib/http';
 import { useT } from '../../lib/i18n';

@@ -20,6 +20,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Card } from '../../components/ui/Card';
 import { Column } from '../../components/ui/Stack';
 import { Empty, Pending } from '../../components/ui/States';
+import { newId } from '../../lib/device/ids';
 import { useCheckedForm } from '../../lib/forms';
 import { useT } from '../../lib/i18n';
 import { paymentFormSchema, requireStoredAsSent } from '../../lib/paymentForm';

@@ -2,6 +2,7 @@ import { api, formatRupiah } from '@pondok/core';
 import IconBuildingBank from '@tabler/icons-react-native/IconBuildingBank';
 import IconCopy from '@tabler/icons-react-native/IconCopy';
 import type { ReactElement } from 'react';
+import { copyText } from '../../../lib/device/clipboard';
 import { useT } from '../../../lib/i18n';
 import { useReply } from '../../../lib/queries/hooks';
 import { useSchool } from '../../../lib/store/account';

@@ -1,9 +1,8 @@
 import { api, type Transfer } from '@pondok/core';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useCheckedForm } from '../../../lib/forms';
 import { useT } from '../../../lib/i18n';
 import { useAction } from '../../../lib/queries/hooks';
-import { useSettledInPlace } from '../../../lib/useSettledInPlace';
 import { Submit } from '../../forms/FormScreen';
 import { ReasonSheet } from '../../forms/ReasonSheet';
 import { RupiahField } from '../../forms/TextFields';
@@ -12,6 +11,7 @@ import { Sheet } from '../../ui/Sheet';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 
+const DOUBLE_TAP_MS = 400;
 const READY_REASONS = [
   'review.unreadable',
   'review.notReceived',
@@ -58,7 +58,11 @@ export function ReviewActions({ transfer, onDecided }: Props): ReactElement {
   const reject = useAction(api.rejectPayment);
   const [sheet, setSheet] = useState<'reject' | 'correct'>();
   // A double tap must not confirm the next proof unseen.
-  const isSettled = useSettledInPlace(transfer.id);
+  const [isSettled, setSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
   const params = { id: transfer.id };
   const close = (): void => setSheet(undefined);
   return (
