@@ -1,4 +1,4 @@
-import { ADMIN, api, STAFF, type Bill, type PaymentStatus, type Transfer } from '@pondok/core';
+import { ADMIN, api, STAFF, type PaymentStatus } from '@pondok/core';
 import IconBuildingBank from '@tabler/icons-react-native/IconBuildingBank';
 import IconCash from '@tabler/icons-react-native/IconCash';
 import IconChartBar from '@tabler/icons-react-native/IconChartBar';

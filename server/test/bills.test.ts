@@ -36,6 +36,23 @@ test('a bill is overdue from the first minute after its due date, school time', 
   expect(await admin.all('/bills?status=overdue')).toMatchObject([{ id: bill.id }]);
 });
 
+test('bills are found by name, class and month, and payments by transfer date', async () => {
+  const { admin, addBill, payCash, sibling } = await startBilling();
+  const [first, second] = [
+    await addBill(),
+    await addBill({ studentId: sibling.id, month: '2026-12' }),
+  ];
+  for (const filter of ['q=santri+002', 'classGroup=8A', 'month=2026-12']) {
+    expect(await admin.all(`/bills?${filter}`)).toMatchObject([{ id: second.id }]);
+  }
+  expect(await admin.all('/bills?q=nobody')).toEqual([]);
+  for (const date of ['2027-01-03', '2027-01-01', '2027-01-02']) await payCash(first, 1, date);
+  expect(await admin.all('/payments?from=2027-01-02&limit=1')).toMatchObject([
+    { transferDate: '2027-01-03' },
+    { transferDate: '2027-01-02' },
+  ]);
+});
+
 test('bad fields are refused by name', async () => {
   const { admin, student } = await startBilling();
   for (const fields of [

@@ -31,7 +31,7 @@ function BillCard({ bill }: { bill: BillDetail }): ReactElement {
         />
       )}
       <Fact label={t('student')}>{`${bill.studentName} · ${bill.classGroup}`}</Fact>
-      <Fact label={t(`bill.${bill.category}`)}>{month(bill.month)}</Fact>
+      <Fact label={t('bill.month')}>{`${month(bill.month)} · ${t(`bill.${bill.category}`)}`}</Fact>
       <Fact label={t('bill.dueDate')}>{date(bill.dueDate)}</Fact>
       {bill.discount > 0 && <Fact label={t('bill.discounted')}>{formatRupiah(bill.discount)}</Fact>}
       <Fact label={t('bill.amount')}>{formatRupiah(bill.amount)}</Fact>

@@ -149,7 +149,10 @@ export function listPayments({
     );
   return readPage(
     payments,
-    { by: ['submittedAt', 'payments.id'], direction: directionFor(query.status) },
+    {
+      by: [query.from || query.to ? 'transferDate' : 'submittedAt', 'payments.id'],
+      direction: directionFor(query.status),
+    },
     query,
   );
 }

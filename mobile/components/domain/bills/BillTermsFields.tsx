@@ -1,7 +1,8 @@
-import { BILL_CATEGORIES, billTermsFields, monthAt } from '@pondok/core';
+import type { billTermsFields } from '@pondok/core';
+import { BILL_CATEGORIES, monthAt } from '@pondok/core';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { useField, type Form } from '../../../lib/forms';
 import { useT } from '../../../lib/i18n';
 import { useSchool } from '../../../lib/store/account';

@@ -88,9 +88,11 @@ export const bills = statements(`
   create index payments_by_bill on payments ("billId");
   create index payments_by_transfer on payments ("transferId");
   create index payments_by_student on payments ("studentId", "submittedAt", id);
+  create index payments_by_student_status on payments ("studentId", status, "submittedAt", id);
   create index payments_by_time on payments ("submittedAt", id);
   create index payments_by_status on payments (status, "submittedAt", id);
-  create index payments_by_date on payments (status, "transferDate", id);
+  create index payments_by_date on payments ("transferDate", id);
+  create index payments_by_status_date on payments (status, "transferDate", id);
   create index payments_by_image on payments ("proofHash");
 
   create table "receiptCounter" (id integer primary key check (id = 1), last integer not null);
