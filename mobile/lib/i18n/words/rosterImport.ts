@@ -5,8 +5,8 @@ export const rosterImportWords = {
   'import.title': ['Import students', 'Impor santri'],
   'import.file': ['Excel or CSV file', 'Berkas Excel atau CSV'],
   'import.columns': [
-    'It needs columns for NIS, name, gender and class. EMIS and Dapodik exports work as they are.',
-    'Perlu kolom NIS, nama, jenis kelamin, dan kelas. Unduhan EMIS dan Dapodik bisa langsung dipakai.',
+    'It needs columns for NIS, name, gender and class. Other columns are ignored.',
+    'Perlu kolom NIS, nama, jenis kelamin, dan kelas. Kolom lain diabaikan.',
   ],
   'import.again': [
     'A known NIS updates that student, which is how classes move up each year. You see the changes before they are saved.',
