@@ -10,13 +10,13 @@ import {
 } from '@pondok/core';
 import type { Answer, Call } from '../lib/call';
 import { Refusal } from '../lib/refusal';
-import type { Column } from '../lib/spreadsheet';
-import { streamedSpreadsheet } from '../lib/streamedSpreadsheet';
+import { spreadsheet, type Column } from '../lib/spreadsheet';
+import { readEveryPage } from '../models/paging';
 import { searchPermits } from '../models/permitSearch';
 import { readSchool } from '../models/school';
 
 /** The app gives up on a request after 15 seconds. */
-const MAX_EXPORT_ROWS = 50_000;
+const MAX_EXPORT_ROWS = 30_000;
 
 const en = {
   file: 'permits',
@@ -109,10 +109,11 @@ export async function exportPermits(
   const words = WORDS[query.language];
   const name = `${words.file}-${dateAt(school, now)}.xlsx`;
   let rows = 0;
-  return streamedSpreadsheet(name, columnsFor(words, school, now), async (cursor) => {
-    const page = await searchPermits(store.db, call, { ...query, limit: 250, cursor });
+  const permits = await readEveryPage(async (request) => {
+    const page = await searchPermits(store.db, call, { ...query, ...request });
     rows += page.items.length;
     if (rows > MAX_EXPORT_ROWS) throw new Refusal('too_many_permits');
     return page;
   });
+  return spreadsheet(name, columnsFor(words, school, now), permits);
 }
