@@ -18,7 +18,7 @@ const WRITER = `
   const cellOf = (value) =>
     typeof value === 'number'
       ? { value, type: Number, format: '#,##0' }
-      : value ? { value, type: String, format: '@' } : null;
+      : { value: value ?? '', type: String, format: '@' };
   parentPort.on('message', async (chunk) => {
     if (chunk) return rows.push(...chunk.map((values) => values.map(cellOf)));
     const { default: writeExcelFile } = await import(library);
