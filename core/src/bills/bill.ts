@@ -38,6 +38,11 @@ export function billTermsOf(fields: z.output<typeof billTermsFields>): BillTerms
   return { category, title, amount, dueDate, month: fields.month ?? dueDate.slice(0, 7) };
 }
 
+/** Null for a bill whose month is its due date's, so that an edit moves the two together. */
+export function monthSetApart({ month, dueDate }: BillTerms): string | null {
+  return month === dueDate.slice(0, 7) ? null : month;
+}
+
 export const billSchema = billTermsSchema.extend({
   id: z.string(),
   studentId: z.string(),

@@ -1,4 +1,4 @@
-import { api, billTermsOf, hasLivePayments, type Bill } from '@pondok/core';
+import { api, billTermsOf, hasLivePayments, monthSetApart, type Bill } from '@pondok/core';
 import type { ReactElement } from 'react';
 import { BillTermsFields } from '../../components/domain/bills/BillTermsFields';
 import { FormScreen } from '../../components/forms/FormScreen';
@@ -17,7 +17,7 @@ function BillForm({ bill }: { bill: Bill }): ReactElement {
   const edit = useAction(api.editBill);
   const isFixed = hasLivePayments(bill);
   const form = useCheckedForm(api.addBill.body, {
-    defaults: { ...billTermsOf(bill), studentId: bill.studentId },
+    defaults: { ...billTermsOf(bill), studentId: bill.studentId, month: monthSetApart(bill) },
     async onSubmit(body) {
       await edit.mutateAsync({ params: { id: bill.id }, body });
       go.back();

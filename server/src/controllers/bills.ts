@@ -3,6 +3,7 @@ import {
   billTermsOf,
   dateAt,
   hasLivePayments,
+  monthSetApart,
   type api,
   type BillDetail,
 } from '@pondok/core';
@@ -57,12 +58,6 @@ export function addBill(call: Call<typeof api.addBill>): Answer<typeof api.addBi
   });
 }
 
-/** The month follows a new due date, unless it had been set apart from the old one. */
-function monthAfterEdit(bill: BillRow, month: string | null | undefined): string | null {
-  if (month !== undefined) return month;
-  return bill.month === bill.dueDate.slice(0, 7) ? null : bill.month;
-}
-
 async function moveBill(
   tx: Tx,
   bill: BillRow,
@@ -84,7 +79,7 @@ export function editBill(call: Call<typeof api.editBill>): Answer<typeof api.edi
     const bill = await lockLiveBill(tx, params.id);
     const before = { ...billTermsOf(bill), studentId: bill.studentId };
     const after = {
-      ...billTermsOf({ ...before, ...body, month: monthAfterEdit(bill, body.month) }),
+      ...billTermsOf({ ...before, month: monthSetApart(bill), ...body }),
       studentId: body.studentId ?? bill.studentId,
     };
     const changed = (Object.keys(after) as (keyof typeof after)[]).filter(

@@ -9,10 +9,11 @@ export const IS_FIRST_PART = sql<SqlBool>`id = "transferId"`;
 
 const WARNINGS_OF_A_KIND = 3;
 
+// The empty suffix keeps SQLite on the student's index, off the one that holds a whole day's payments.
 const LIKENESSES = {
   same_image: sql<SqlBool>`own."proofHash" = payments."proofHash"`,
   same_details: sql<SqlBool>`own."studentId" = payments."studentId"
-    and own."transferDate" = payments."transferDate"
+    and own."transferDate" = payments."transferDate" || ''
     and own."claimedAmount" in (payments."claimedAmount", payments.amount)`,
 };
 
