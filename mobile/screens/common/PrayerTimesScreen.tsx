@@ -65,7 +65,7 @@ export function PrayerTimesScreen(): ReactElement {
       <Card title={t('prayer.week')} icon={IconCalendar}>
         <Row gap={0}>
           {PRAYERS.map((prayer) => (
-            <Text key={prayer} style={CELL} variant="strong">
+            <Text key={prayer} style={CELL} variant="label">
               {t(`prayer.${prayer}`)}
             </Text>
           ))}
