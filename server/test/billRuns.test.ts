@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { billRunOutcomeSchema } from '@pondok/core';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { billNoticesJob } from '../src/jobs/bills';
 import { startBilling, TUITION } from './support/billing';
-import { ok } from './support/school';
+import { ok, startSchool } from './support/school';
 
 async function startRuns() {
   const school = await startBilling();
@@ -65,7 +66,7 @@ test('another run skips the same title and month, and voided bills never count',
 test('a run that fails part-way leaves nothing', async () => {
   const { run, admin, services } = await startRuns();
   await services.store.alone((db) =>
-    sql`alter table notifications rename to elsewhere`.execute(db),
+    sql`alter table "unannouncedBills" rename to elsewhere`.execute(db),
   );
   expect((await run()).status).toBe(500);
   expect([await admin.all('/bills'), await admin.all('/bill-runs')]).toEqual([[], []]);
@@ -120,4 +121,26 @@ test('a mistaken run is voided in one step, except where money has come in', asy
   expect((await admin.all('/bills')).map(({ status }) => status)).toEqual(['unpaid', 'void']);
   expect((await voidRun()).status).toBe(409);
   expect((await admin.post('/bill-runs/repeat', { month: '2027-02' })).status).toBe(409);
+});
+
+test('notices that a crash left unsent go out once', async () => {
+  const { admin, addStudent, addAccount, services } = await startSchool();
+  const guardian = await addAccount('student', await addStudent());
+  await ok(
+    admin.post('/bill-runs', {
+      category: 'other',
+      title: 'Kitab',
+      amount: 1000,
+      dueDate: '2026-01-10',
+    }),
+  );
+  const [{ subjectId: billId }] = await guardian.all('/notifications');
+  await services.store.write(async (tx) => {
+    await tx.deleteFrom('notifications').execute();
+    await tx.insertInto('unannouncedBills').values({ billId }).execute();
+  });
+  await Promise.all([billNoticesJob.run(services), billNoticesJob.run(services)]);
+  expect(await guardian.all('/notifications')).toMatchObject([
+    { kind: 'bill_issued', subjectId: billId },
+  ]);
 });

@@ -16,6 +16,7 @@ import { isRepeat } from '../models/repeats';
 import { lockSchool } from '../models/school';
 import type { Db, Tx } from '../models/store';
 import { nameOfUser } from '../models/userNames';
+import { writeThenAnnounce } from './billNotices';
 import { countsOf, outcomeOf, planRuns, type RunOrder, type RunPlan } from './billRunPlan';
 
 const BILLS_PER_INSERT = 250;
@@ -48,7 +49,11 @@ async function issue(
         runId,
       }));
     for (const chunk of chunksOf(bills, BILLS_PER_INSERT)) {
-      await insertBills(tx, chunk, call);
+      const inserted = await insertBills(tx, chunk, call);
+      await tx
+        .insertInto('unannouncedBills')
+        .values(inserted.map(({ id: billId }) => ({ billId })))
+        .execute();
       // Other writes wait for the whole run, but reads get their turn.
       await setImmediate();
     }
@@ -81,7 +86,7 @@ export async function runBills(call: Call<typeof api.runBills>): Answer<typeof a
   };
   // A preview creates nothing, so like a repeat it answers 200.
   if (body.preview) return new Repeated(outcomeOf(await planOne(store.db, order)));
-  return store.write(async (tx) => {
+  return writeThenAnnounce(call, async (tx) => {
     await lockSchool(tx);
     if (await isRepeat(tx, 'billRuns', 'createdBy', body.id, actor.id)) {
       return new Repeated(await storedOutcome(tx, body.id!));
@@ -126,7 +131,7 @@ export async function repeatTuition(
 ): Answer<typeof api.repeatTuition> {
   const { store, body } = call;
   if (body.preview) return new Repeated(outcomeOf(await planRepeat(store.db, body.month)));
-  return store.write(async (tx) => {
+  return writeThenAnnounce(call, async (tx) => {
     await lockSchool(tx);
     return issue(tx, call, await planRepeat(tx, body.month));
   });

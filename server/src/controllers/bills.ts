@@ -53,8 +53,9 @@ export function addBill(call: Call<typeof api.addBill>): Answer<typeof api.addBi
     }
     requireActive(student);
     const bill = { ...billTermsOf(body), id: body.id, studentId: student.id };
-    const [id] = await insertBills(tx, [bill], call);
-    return detailOf(tx, call, id!);
+    const inserted = await insertBills(tx, [bill], call);
+    await announceBills(tx, inserted, call.now);
+    return detailOf(tx, call, inserted[0]!.id);
   });
 }
 

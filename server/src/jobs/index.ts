@@ -1,3 +1,4 @@
+import { billNoticesJob } from './bills';
 import { deliveryJob } from './delivery';
 import { erasureJobs } from './erasure';
 import { mediaJobs } from './media';
@@ -8,6 +9,7 @@ import { upkeepJobs } from './upkeep';
 
 export const JOBS: Job[] = [
   deliveryJob,
+  billNoticesJob,
   ...upkeepJobs,
   ...permitsJobs,
   ...mediaJobs,

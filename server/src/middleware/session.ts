@@ -5,7 +5,12 @@ import { fingerprint } from '../lib/secrets';
 import { utcOffsetOf } from '../lib/zone';
 import { prolongSession, readSession, SESSION_IDLE_MS } from '../models/sessions';
 
-const OPEN_TO_A_TEMPORARY_PASSWORD: Endpoint[] = [api.getMe, api.getSchool, api.changePassword, api.signOut];
+const OPEN_TO_A_TEMPORARY_PASSWORD: Endpoint[] = [
+  api.getMe,
+  api.getSchool,
+  api.changePassword,
+  api.signOut,
+];
 
 /** Read from the database on every request, so that ending a session takes effect at once. */
 export async function identify(

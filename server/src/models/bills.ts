@@ -102,6 +102,8 @@ export async function settleBills(tx: Tx, bills: BillRow[]): Promise<void> {
   }
 }
 
+type AnnouncedBill = Pick<BillRow, 'id' | 'studentId' | 'amount' | 'dueDate'>;
+
 export type NewBill = BillTerms &
   Pick<BillRow, 'studentId'> &
   Partial<Pick<BillRow, 'runId' | 'discount'>> & { id?: string | null };
@@ -110,7 +112,7 @@ export async function insertBills(
   tx: Tx,
   bills: NewBill[],
   { actor, now }: { actor: Actor; now: string },
-): Promise<string[]> {
+): Promise<AnnouncedBill[]> {
   const rows = bills.map((bill) => ({
     discount: 0,
     ...bill,
@@ -120,15 +122,10 @@ export async function insertBills(
     createdAt: now,
   }));
   await tx.insertInto('bills').values(rows).execute();
-  await announceBills(tx, rows, now);
-  return rows.map(({ id }) => id);
+  return rows;
 }
 
-export function announceBills(
-  tx: Tx,
-  bills: Pick<BillRow, 'id' | 'studentId' | 'amount' | 'dueDate'>[],
-  now: string,
-): Promise<void> {
+export function announceBills(tx: Tx, bills: AnnouncedBill[], now: string): Promise<void> {
   const notices = bills.map(({ id, studentId, amount, dueDate }) => ({
     kind: 'bill_issued' as const,
     studentId,

@@ -9,7 +9,8 @@ function statusIn(statuses: readonly PermitStatus[]): Expression<SqlBool> {
 export const isOpen = statusIn(OPEN_PERMIT_STATUSES);
 export const isRunning = statusIn(RUNNING_PERMIT_STATUSES);
 export const isPending = sql<SqlBool>`permits.status = 'pending'`;
-export const wasGranted = statusIn([...RUNNING_PERMIT_STATUSES, 'returned']);
+// As a negation it tempts no index on status, which would beat the student's own.
+export const wasGranted = sql<SqlBool>`not ${statusIn(['pending', 'rejected', 'cancelled'])}`;
 
 /** A permit's period ends at the return, or else at its deadline. A late one has not ended. */
 export function lastsUntil(instant: string): Expression<SqlBool> {

@@ -50,6 +50,8 @@ export const bills = statements(`
   create index bills_pending on bills ("createdAt", id) where "pendingAmount" > 0;
   create index bills_voided on bills ("createdAt", id) where "voidedAt" is not null;
 
+  create table "unannouncedBills" ("billId" text primary key references bills (id));
+
   create table "billEdits" (
     id text primary key,
     "billId" text not null references bills (id),

@@ -84,6 +84,8 @@ export interface DiscountRow {
 export interface BillsTables {
   billRuns: BillRunRow;
   bills: BillRow;
+  /** Bills of a run whose families have yet to be told. */
+  unannouncedBills: { billId: string };
   billEdits: BillEditRow;
   payments: PaymentRow;
   receiptCounter: { id: number; last: number };
