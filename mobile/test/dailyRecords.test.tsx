@@ -30,7 +30,9 @@ test('attendance is taken and its recap goes to the share sheet', async () => {
   await screen.findByText('100', {}, PATIENCE);
   await press('Share as image');
   await waitFor(() =>
-    expect(shareAsync).toHaveBeenCalledWith('file:///tmp/shot.png', { mimeType: 'image/png' }),
+    expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/Offered\/[\w-]+\.png$/), {
+      mimeType: 'image/png',
+    }),
   );
   await act(signOut);
 });

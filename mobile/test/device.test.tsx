@@ -4,15 +4,23 @@ import { Platform } from 'react-native';
 import { CalendarInput } from '../components/ui/CalendarInput';
 import { offerFile } from '../lib/device/files';
 import { shareAsImage } from '../lib/device/snapshot';
+import { dropSession } from '../lib/store/session';
 
 const mockWritten = new Map();
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
-  File: jest.fn((folder, name) => ({
-    uri: `${folder}/${name}`,
+  File: jest.fn((...path) => ({
+    uri: path.join('/'),
     create: jest.fn(),
-    write: (bytes) => mockWritten.set(name, bytes),
+    write: (bytes) => mockWritten.set(path.join('/'), bytes),
   })),
+  Directory: jest.fn((...path) => {
+    const files = [...mockWritten.keys()].filter((uri) => uri.startsWith(`${path.join('/')}/`));
+    return {
+      exists: files.length > 0,
+      delete: () => files.forEach((uri) => mockWritten.delete(uri)),
+    };
+  }),
 }));
 
 test.each([
@@ -30,9 +38,19 @@ test.each([
 test('a file and a picture reach the share sheet as file addresses', async () => {
   await offerFile('recap.pdf', 'application/pdf', Uint8Array.of(1, 2));
   await shareAsImage({}, 'juz-30');
-  expect([...mockWritten.get('recap.pdf')]).toEqual([1, 2]);
+  expect([...mockWritten.get('file:///cache/Offered/recap.pdf')]).toEqual([1, 2]);
+  expect([...mockWritten.get('file:///cache/Offered/juz-30.png')]).toEqual([137, 80, 78, 71]);
   expect(shareAsync.mock.calls).toEqual([
-    ['file:///cache/recap.pdf', { mimeType: 'application/pdf' }],
-    ['file:///tmp/shot.png', { mimeType: 'image/png' }],
+    ['file:///cache/Offered/recap.pdf', { mimeType: 'application/pdf' }],
+    ['file:///cache/Offered/juz-30.png', { mimeType: 'image/png' }],
   ]);
+});
+
+test('signing out deletes photos and shared files, and leaves the fonts', async () => {
+  await offerFile('KW-000001.pdf', 'application/pdf', Uint8Array.of(1));
+  for (const folder of ['Camera', 'ImagePicker', 'ImageManipulator', 'DocumentPicker'])
+    mockWritten.set(`file:///cache/${folder}/proof.jpg`, Uint8Array.of(1));
+  mockWritten.set('file:///cache/ExponentAsset-1.ttf', Uint8Array.of(1));
+  await dropSession();
+  expect([...mockWritten.keys()]).toEqual(['file:///cache/ExponentAsset-1.ttf']);
 });

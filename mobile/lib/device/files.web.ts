@@ -8,6 +8,9 @@ export async function offerFile(
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
 }
 
+/** A page keeps no files. */
+export async function forgetFiles(): Promise<void> {}
+
 export async function filePartAt(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
 }

@@ -2,6 +2,7 @@ import { api, type SignedIn } from '@pondok/core';
 import { create } from 'zustand';
 import { forgetOpenedLink } from '../device/address';
 import { reportError } from '../device/crashReports';
+import { forgetFiles } from '../device/files';
 import { clearNotifications } from '../device/notifications';
 import { tokenVault } from '../device/tokenVault';
 import { forgetReplies, request } from '../http';
@@ -71,7 +72,12 @@ export async function refreshProfile(): Promise<void> {
 export async function dropSession(): Promise<void> {
   useSession.setState({ account: null });
   forgetReplies();
-  await Promise.allSettled([tokenVault.clear(), forgetAllUnder(CACHE), clearNotifications()]);
+  await Promise.allSettled([
+    tokenVault.clear(),
+    forgetAllUnder(CACHE),
+    forgetFiles(),
+    clearNotifications(),
+  ]);
 }
 
 export async function signOut(): Promise<void> {
