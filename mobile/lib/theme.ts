@@ -84,6 +84,12 @@ export function useIsWide(): boolean {
   return useWindowDimensions().width >= 900;
 }
 
+/** Large text on a narrow screen, where what sits side by side must stack. */
+export function useIsCramped(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < 300;
+}
+
 /** A hook for a style sheet that follows the system's light or dark setting. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Colors) => Styles,

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { errorText } from '../../lib/i18n';
 import type { Icon } from '../../lib/routes';
 import { useIsOnline } from '../../lib/store/connection';
@@ -77,7 +77,11 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={ink} />
       ) : (
-        Icon && <Icon size={20} color={ink} />
+        Icon && (
+          <View>
+            <Icon size={20} color={ink} />
+          </View>
+        )
       )}
       <Text variant="strong" color={ink} centred>
         {label}

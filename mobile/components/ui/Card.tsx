@@ -2,10 +2,12 @@ import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Icon } from '../../lib/routes';
-import { RADIUS, themedStyles, useColors } from '../../lib/theme';
+import { RADIUS, themedStyles, useColors, useIsCramped } from '../../lib/theme';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { Touch } from './Touch';
+
+const SHORT_TITLE = 16;
 
 interface Props {
   title?: string;
@@ -20,6 +22,7 @@ interface Props {
 export function Card({ title, icon: Icon, aside, onPress, children }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const isAsideBeneath = useIsCramped() && (title?.length ?? 0) > SHORT_TITLE;
   const Frame = onPress ? Touch : View;
   return (
     <Frame style={styles.card} {...(onPress && { onPress })}>
@@ -34,10 +37,11 @@ export function Card({ title, icon: Icon, aside, onPress, children }: Props): Re
           >
             {title}
           </Text>
-          {aside}
+          {!isAsideBeneath && aside}
           {onPress && <IconChevronRight size={20} color={colors.muted} />}
         </Row>
       )}
+      {isAsideBeneath && aside && <Row>{aside}</Row>}
       {children}
     </Frame>
   );
@@ -46,14 +50,15 @@ export function Card({ title, icon: Icon, aside, onPress, children }: Props): Re
 /** A label and its value, one line of a card. */
 export function Fact({ label, children }: { label: string; children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const isText = typeof children === 'string' || typeof children === 'number';
   return (
-    <Row spread top gap={16}>
-      <Text tone="grey" style={styles.factLabel}>
+    <Row spread top wrap={isCramped} gap={0} style={styles.fact}>
+      <Text tone="grey" style={!isCramped && styles.factLabel}>
         {label}
       </Text>
       {isText ? (
-        <Text variant="strong" style={styles.factValue}>
+        <Text variant="strong" style={!isCramped && styles.factValue}>
           {children}
         </Text>
       ) : (
@@ -73,6 +78,7 @@ const useStyles = themedStyles((colors) => ({
   },
   heading: { paddingBottom: 10, borderBottomWidth: 1, borderBottomColor: colors.divider },
   title: { flex: 1 },
+  fact: { columnGap: 16 },
   factLabel: { flexShrink: 0, maxWidth: '55%' },
   factValue: { textAlign: 'right' },
 }));

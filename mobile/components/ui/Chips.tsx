@@ -9,6 +9,9 @@ export interface Option<Value> {
   label: string;
 }
 
+// Any larger, and a word breaks in two.
+const CROWDED_TEXT = { maxFontSizeMultiplier: 1.25 };
+
 interface ChipProps {
   label: string;
   /** A second, smaller line. */
@@ -43,13 +46,25 @@ export function Chip({
       aria-label={caption ? `${label} ${caption}` : label}
       onPress={onPress}
       disabled={disabled}
-      style={[styles.chip, grow && styles.grow, chosen && styles.chosen]}
+      style={[styles.chip, grow && styles.grow, crowded && styles.crowded, chosen && styles.chosen]}
     >
-      <Text variant={crowded && !caption ? 'label' : 'strong'} color={ink} centred>
+      <Text
+        variant={crowded && !caption ? 'label' : 'strong'}
+        color={ink}
+        centred
+        numberOfLines={grow && !crowded ? 2 : undefined}
+        {...(crowded && CROWDED_TEXT)}
+      >
         {label}
       </Text>
       {caption && (
-        <Text variant="small" color={ink} centred style={styles.caption}>
+        <Text
+          variant="small"
+          color={ink}
+          centred
+          style={styles.caption}
+          {...(crowded && CROWDED_TEXT)}
+        >
           {caption}
         </Text>
       )}
@@ -110,7 +125,8 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.card,
   },
-  grow: { flex: 1, paddingHorizontal: 1 },
+  grow: { flex: 1, paddingHorizontal: 6 },
+  crowded: { paddingHorizontal: 1 },
   chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
   caption: { fontSize: 12, lineHeight: 16 },
 }));

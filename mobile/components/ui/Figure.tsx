@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { RADIUS, themedStyles, useColors, type Tone } from '../../lib/theme';
+import { RADIUS, themedStyles, useColors, useIsCramped, type Tone } from '../../lib/theme';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
@@ -18,8 +18,12 @@ export function Figure({ label, value, tone = 'green', onPress, narrow }: Props)
   const edge = { borderTopColor: useColors().accent[tone] };
   const Frame = onPress ? Touch : View;
   const length = String(value).length;
+  const isAlone = useIsCramped() && length > 10;
   return (
-    <Frame style={[styles.figure, narrow && styles.narrow, edge]} {...(onPress && { onPress })}>
+    <Frame
+      style={[styles.figure, narrow && styles.narrow, isAlone && styles.alone, edge]}
+      {...(onPress && { onPress })}
+    >
       <Text
         variant={length > 7 ? 'title' : 'figure'}
         tone={tone}
@@ -53,6 +57,7 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: colors.shadow,
   },
   narrow: { flexBasis: '28%' },
+  alone: { flexBasis: '100%' },
   value: { lineHeight: 38 },
   long: { fontSize: 15 },
 }));

@@ -78,7 +78,9 @@ export function Opener({
       style={[styles.box, styles.opener, invalid && styles.invalid]}
     >
       <Text tone={value ? undefined : 'grey'}>{value ?? t('choose')}</Text>
-      <IconChevronDown size={18} color={useColors().muted} />
+      <View>
+        <IconChevronDown size={18} color={useColors().muted} />
+      </View>
     </Touch>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Icon } from '../../lib/routes';
-import { RADIUS, themedStyles, TOUCH, useColors } from '../../lib/theme';
+import { RADIUS, themedStyles, TOUCH, useColors, useIsCramped } from '../../lib/theme';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touch } from './Touch';
@@ -38,6 +38,7 @@ export function ListRow({
 }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const isCramped = useIsCramped();
   const Frame = onPress ? Touch : View;
   return (
     <View style={!flat && styles.card}>
@@ -54,8 +55,13 @@ export function ListRow({
             </Text>
           ))}
           {children}
+          {isCramped && trailing && (
+            <Row wrap style={styles.beneath}>
+              {trailing}
+            </Row>
+          )}
         </Column>
-        {trailing && (
+        {!isCramped && trailing && (
           <Column gap={4} style={styles.trailing}>
             {trailing}
           </Column>
@@ -82,5 +88,6 @@ const useStyles = themedStyles((colors) => ({
   },
   inset: { paddingHorizontal: 14 },
   trailing: { alignItems: 'flex-end', maxWidth: '48%' },
+  beneath: { paddingTop: 4 },
   actions: { paddingBottom: 8 },
 }));

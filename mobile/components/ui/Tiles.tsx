@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useT } from '../../lib/i18n';
 import { useGo, type Destination, type Tile } from '../../lib/routes';
-import { RADIUS, themedStyles, useColors } from '../../lib/theme';
+import { RADIUS, themedStyles, useColors, useIsCramped } from '../../lib/theme';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
@@ -11,10 +11,11 @@ export function Tiles({ tiles }: { tiles: (Tile & { to: Destination })[] }): Rea
   const go = useGo();
   const styles = useStyles();
   const { accent } = useColors();
+  const isCramped = useIsCramped();
   return (
     <View style={styles.grid}>
       {tiles.map(({ label, icon: Icon, tone, to }) => (
-        <View key={label} style={styles.cell}>
+        <View key={label} style={[styles.cell, isCramped && styles.half]}>
           <Touch
             onPress={() => go.to(...to)}
             style={[styles.tile, { borderTopColor: accent[tone] }]}
@@ -33,6 +34,7 @@ export function Tiles({ tiles }: { tiles: (Tile & { to: Destination })[] }): Rea
 const useStyles = themedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -5 },
   cell: { width: '33.33%', padding: 5 },
+  half: { width: '50%', flexGrow: 1 },
   tile: {
     flexGrow: 1,
     minHeight: 96,

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useCheckedForm } from '../../../lib/forms';
 import { useT } from '../../../lib/i18n';
 import { useAction } from '../../../lib/queries/hooks';
+import { useIsCramped } from '../../../lib/theme';
 import { Submit } from '../../forms/FormScreen';
 import { ReasonSheet } from '../../forms/ReasonSheet';
 import { RupiahField } from '../../forms/TextFields';
@@ -63,12 +64,13 @@ export function ReviewActions({ transfer, onDecided }: Props): ReactElement {
     const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, []);
+  const isCramped = useIsCramped();
   const params = { id: transfer.id };
   const close = (): void => setSheet(undefined);
   return (
     <Row>
       <Button
-        grow
+        grow={!isCramped}
         needsSignal
         kind="danger"
         label={t('review.reject')}

@@ -39,7 +39,7 @@ export function TransferFacts({
   const isPending = first.status === 'pending';
   return (
     <Column gap={4}>
-      <Row spread>
+      <Row spread wrap gap={0}>
         <Text variant="figure" tone="green">
           {formatRupiah(totalAmount(parts))}
         </Text>

@@ -14,7 +14,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useT } from '../../../lib/i18n';
 import { useSchool } from '../../../lib/store/account';
-import { RADIUS, themedStyles, useColors } from '../../../lib/theme';
+import { RADIUS, themedStyles, useColors, useIsCramped } from '../../../lib/theme';
 import { Pill } from '../../ui/Pill';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -34,6 +34,7 @@ export function PassageStrip({
   const t = useT();
   const styles = useStyles();
   const colors = useColors();
+  const isCramped = useIsCramped();
   const { juzTable } = useSchool();
   const rangeOf = (numberAt: (ordinal: number) => number): string =>
     [...new Set([openingOf(passage), closingOf(passage)].map(numberAt))].join('–');
@@ -44,9 +45,11 @@ export function PassageStrip({
       end={[1, 0]}
       style={styles.strip}
     >
-      <View style={styles.disc}>
-        <IconBook2 size={20} color={colors.goldFill} />
-      </View>
+      {!isCramped && (
+        <View style={styles.disc}>
+          <IconBook2 size={20} color={colors.goldFill} />
+        </View>
+      )}
       <Column grow gap={2}>
         <Text variant="title" struck={struck}>
           {describePassage(passage)}
