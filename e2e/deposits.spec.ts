@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@pondok/core';
 import { button, chip, expect, field, ok, signIn, test, text } from './support';
 
 const JUZ_30 = { surah: 78, ayahStart: 1, endSurah: 114, ayahEnd: 6 };
@@ -153,4 +154,17 @@ test('a mistake is corrected and stays in the history, and juz are brought in', 
   await button(page, 'Save').click();
   await expect(button(page, 'Juz 29: Completed, 431 of 431 ayahs')).toBeVisible();
   await expect(text(page, 'Brought in · not revised yet')).toBeVisible();
+});
+
+test('the class round marks who is away, and passes over them', async ({ page, school }) => {
+  const away = await school.addStudent();
+  const present = await school.addStudent();
+  const [startAt, expectedReturnAt] = [-1, 24].map((hours) =>
+    new Date(Date.now() + hours * HOUR_MS).toISOString(),
+  );
+  const permit = { type: 'home', reason: 'Acara keluarga', startAt, expectedReturnAt };
+  await ok(school.admin.post('/permits', { ...permit, studentId: away.id, approve: true }));
+  await signIn(page, school, school.admin, 'class-round');
+  await expect(button(page, `${away.fullName} Away`)).toBeVisible();
+  await expect(page.getByRole('heading', { name: present.fullName })).toBeVisible();
 });

@@ -32,12 +32,14 @@ interface Options<Schema extends z.ZodType<unknown, FieldValues>> {
   defaults: DefaultValues<z.input<Schema>>;
   onSubmit: (values: z.output<Schema>) => Promise<unknown>;
   worksOffline?: boolean;
+  /** Submitting only shows a preview, so what was typed still counts as unsaved. */
+  previews?: boolean;
 }
 
 /** A form checked by the same schema as the server. A failed save keeps everything that was typed. */
 export function useCheckedForm<Schema extends z.ZodType<unknown, FieldValues>>(
   schema: Schema,
-  { defaults, onSubmit, worksOffline }: Options<Schema>,
+  { defaults, onSubmit, worksOffline, previews }: Options<Schema>,
 ): Form<z.input<Schema>> {
   type Values = z.input<Schema>;
   const t = useT();
@@ -69,8 +71,8 @@ export function useCheckedForm<Schema extends z.ZodType<unknown, FieldValues>>(
     saving.current = result.ok;
     try {
       await form.handleSubmit((values) => onSubmit(values as z.output<Schema>))();
-      if (result.ok) form.reset(form.getValues());
-      else showProblems(result.fields, problemText(Object.values(result.fields)[0]!));
+      if (!result.ok) showProblems(result.fields, problemText(Object.values(result.fields)[0]!));
+      else if (!previews) form.reset(form.getValues());
     } catch (error) {
       showProblems(error instanceof ApiError ? error.fields : {}, errorText(error), error);
     } finally {

@@ -26,11 +26,14 @@ export interface ReadOptions {
   fleeting?: boolean;
   /** Shows the last result while the next loads, as a search should. */
   keepPrevious?: boolean;
+  /** Asked for on opening however new the cached reply is, as waiting on `isFetchedAfterMount` needs. */
+  fresh?: boolean;
 }
 
-function sharedOptions({ enabled = true, fleeting, keepPrevious }: ReadOptions): object {
+function sharedOptions({ enabled = true, fleeting, keepPrevious, fresh }: ReadOptions): object {
   return {
     enabled,
+    ...(fresh && { refetchOnMount: 'always' }),
     ...(fleeting && { meta: { fleeting }, gcTime: 60_000 }),
     ...(keepPrevious && { placeholderData: keepPreviousData }),
   };

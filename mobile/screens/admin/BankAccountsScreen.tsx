@@ -75,7 +75,7 @@ function BankAccountsForm({ bankAccounts }: { bankAccounts: BankAccount[] }): Re
 }
 
 export function BankAccountsScreen(): ReactElement {
-  const query = useReply(api.getSchool, {}, { pollMs: false });
+  const query = useReply(api.getSchool, {}, { pollMs: false, fresh: true });
   if (query.data && query.isFetchedAfterMount)
     return <BankAccountsForm bankAccounts={query.data.bankAccounts} />;
   return (

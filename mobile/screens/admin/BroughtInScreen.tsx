@@ -1,5 +1,5 @@
 import { api, type Memorisation } from '@pondok/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { JuzGrid } from '../../components/domain/memorisation/JuzGrid';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { Screen } from '../../components/layout/Screen';
@@ -58,7 +58,9 @@ export function BroughtInScreen(): ReactElement {
   const { studentId } = useParams<'BroughtIn'>();
   const { query } = useMemorisation(studentId);
   // Saving replaces the whole set, so a cached one is not good enough to start from.
-  if (!query.data || !(query.isFetchedAfterMount || !query.isStale))
+  const [isCurrent, setCurrent] = useState(false);
+  if (!isCurrent && (query.isFetchedAfterMount || !query.isStale)) setCurrent(true);
+  if (!query.data || !isCurrent)
     return (
       <Screen>
         <Pending {...query} />

@@ -1,5 +1,5 @@
 import { api, type BillRunOutcome, type InputOf } from '@pondok/core';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useClassOptions } from '../../components/domain/ClassFilter';
@@ -38,7 +38,9 @@ export function NewBillsScreen(): ReactElement {
     body: InputOf<typeof api.runBills>;
     preview: BillRunOutcome;
   }>();
+  const isIssued = useRef(false);
   const form = useCheckedForm(schema, {
+    previews: true,
     defaults: {
       audience: studentId ? 'oneStudent' : 'everyone',
       studentId,
@@ -57,7 +59,7 @@ export function NewBillsScreen(): ReactElement {
   });
   const audience = useWatch({ control: form.control, name: 'audience' });
   return (
-    <FormScreen form={form} submitLabel={t('run.preview')}>
+    <FormScreen form={{ ...form, isSaving: () => isIssued.current }} submitLabel={t('run.preview')}>
       <ChipsField
         form={form}
         name="audience"
@@ -76,6 +78,7 @@ export function NewBillsScreen(): ReactElement {
           preview={draft.preview}
           onIssue={async () => {
             const outcome = await run.mutateAsync({ body: draft.body });
+            isIssued.current = true;
             go.back();
             return outcome;
           }}

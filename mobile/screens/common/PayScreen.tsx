@@ -126,7 +126,7 @@ export function PayScreen(): ReactElement {
   const query = useReply(
     api.listBills,
     { query: { open: true, limit: MAX_PAGE_SIZE, studentId: isOffice ? studentId : undefined } },
-    { fleeting: true, pollMs: false },
+    { fleeting: true, pollMs: false, fresh: true },
   );
   // Amounts are filled in from a fresh reply, and the form outlives whatever is fetched later.
   const [open, setOpen] = useState<Bill[]>();

@@ -49,7 +49,7 @@ function CopyLine({
 export function HowToPay({ label, amount }: { label: string; amount: number }): ReactElement {
   const t = useT();
   const stored = useSchool();
-  const { bankAccounts } = useReply(api.getSchool, {}, { pollMs: false }).data ?? stored;
+  const { bankAccounts } = useReply(api.getSchool).data ?? stored;
   return (
     <Card title={t('bank.howToPay')} icon={IconBuildingBank}>
       <CopyLine label={label} shown={formatRupiah(amount)} copied={String(amount)} />
