@@ -46,6 +46,8 @@ export function useClassRound(classGroup: string): Round {
   const away = useAwayStudents(classGroup);
   const [type, setType] = useState<DepositType>('ghaib');
   const [currentId, setCurrentId] = useState<string>();
+  // The round opens before the permits arrive, so its own first pick gives way if they are away.
+  const [proposedId, setProposedId] = useState<string>();
   const [lastSaved, setLastSaved] = useState<Saved>();
 
   const isToday = (instant: string | null | undefined): boolean =>
@@ -69,9 +71,13 @@ export function useClassRound(classGroup: string): Round {
     );
   }
 
-  const current = roster.find(({ id }) => id === currentId) ?? nextAfter(undefined);
-  // Pinned, so that a colleague's deposit or a permit cannot change the student under a teacher's thumb.
-  if (current && current.id !== currentId) setCurrentId(current.id);
+  const pinned = roster.find(({ id }) => id === currentId && !(id === proposedId && away.has(id)));
+  const current = pinned ?? nextAfter(undefined);
+  // Pinned, so that a colleague's deposit cannot change the student under a teacher's thumb.
+  if (current && current.id !== currentId) {
+    setCurrentId(current.id);
+    setProposedId(current.id);
+  }
 
   function juzCompletedBy(before: Bookmark, deposit: HeardDeposit): number | undefined {
     const isComplete = ({ memorised }: Bookmark, juz: number): boolean =>
@@ -90,7 +96,10 @@ export function useClassRound(classGroup: string): Round {
     hasRecited,
     isAway,
     setType,
-    take: ({ id }) => setCurrentId(id),
+    take({ id }) {
+      setCurrentId(id);
+      setProposedId(undefined);
+    },
     skip: () => setCurrentId(nextAfter(current)?.id),
     async save(deposit) {
       const student = current!;
@@ -108,6 +117,7 @@ export function useClassRound(classGroup: string): Round {
       setLastSaved(undefined);
       setType(deposit.type);
       setCurrentId(student.id);
+      setProposedId(undefined);
     },
   };
 }
