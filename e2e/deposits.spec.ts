@@ -167,4 +167,6 @@ test('the class round marks who is away, and passes over them', async ({ page, s
   await signIn(page, school, school.admin, 'class-round');
   await expect(button(page, `${away.fullName} Away`)).toBeVisible();
   await expect(page.getByRole('heading', { name: present.fullName })).toBeVisible();
+  await button(page, `${away.fullName} Away`).click();
+  await expect(page.getByRole('heading', { name: away.fullName })).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import IconCircle from '@tabler/icons-react-native/IconCircle';
 import IconCircleCheckFilled from '@tabler/icons-react-native/IconCircleCheckFilled';
-import type { ReactElement } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 import type { Round } from '../../../lib/classRound';
 import { useT } from '../../../lib/i18n';
 import { useDepositQueue } from '../../../lib/store/depositQueue';
@@ -10,6 +10,42 @@ import { ListRow } from '../../ui/ListRow';
 import { Pill } from '../../ui/Pill';
 import { Column } from '../../ui/Stack';
 
+const STANDINGS = {
+  waiting: { tone: 'gold', label: 'queue.waiting', isHeard: true },
+  recited: { tone: 'green', label: 'round.recited', isHeard: true },
+  away: { tone: 'blue', label: 'round.away', isHeard: false },
+  notYet: { tone: 'grey', label: 'round.notYet', isHeard: false },
+} as const;
+
+interface RowProps {
+  id: string;
+  name: string;
+  standing: keyof typeof STANDINGS;
+  onTake: (id: string) => void;
+}
+
+// Memoised, or each tap on a grade would redraw the whole class.
+const RosterRow = memo(function RosterRow({ id, name, standing, onTake }: RowProps): ReactElement {
+  const t = useT();
+  const colors = useColors();
+  const { tone, label, isHeard } = STANDINGS[standing];
+  return (
+    <ListRow
+      flat
+      title={name}
+      leading={
+        isHeard ? (
+          <IconCircleCheckFilled size={22} color={colors.primary} />
+        ) : (
+          <IconCircle size={22} color={colors.inputBorder} />
+        )
+      }
+      trailing={<Pill tone={tone} label={t(label)} />}
+      onPress={() => onTake(id)}
+    />
+  );
+});
+
 /** Who has and has not recited today. A tap takes that student next. */
 export function RoundRoster({
   round,
@@ -18,8 +54,15 @@ export function RoundRoster({
   round: Round;
   onTaken: () => void;
 }): ReactElement {
-  const t = useT();
-  const colors = useColors();
+  const latest = useRef({ round, onTaken });
+  useLayoutEffect(() => {
+    latest.current = { round, onTaken };
+  });
+  const take = useCallback((id: string) => {
+    const { roster, take: takeNext } = latest.current.round;
+    takeNext(roster.find((student) => student.id === id)!);
+    latest.current.onTaken();
+  }, []);
   const entries = useDepositQueue((queue) => queue.entries);
   const waiting = new Set(
     entries
@@ -30,31 +73,15 @@ export function RoundRoster({
     <Card>
       <Column gap={0}>
         {round.roster.map((student) => {
-          const hasRecited = round.hasRecited(student);
-          const heard = waiting.has(student.id)
-            ? (['gold', 'queue.waiting'] as const)
-            : (['green', 'round.recited'] as const);
-          const unheard = round.isAway(student)
-            ? (['blue', 'round.away'] as const)
-            : (['grey', 'round.notYet'] as const);
-          const [tone, label] = hasRecited ? heard : unheard;
+          const heard = waiting.has(student.id) ? 'waiting' : 'recited';
+          const unheard = round.isAway(student) ? 'away' : 'notYet';
           return (
-            <ListRow
-              flat
+            <RosterRow
               key={student.id}
-              title={student.fullName}
-              leading={
-                hasRecited ? (
-                  <IconCircleCheckFilled size={22} color={colors.primary} />
-                ) : (
-                  <IconCircle size={22} color={colors.inputBorder} />
-                )
-              }
-              trailing={<Pill tone={tone} label={t(label)} />}
-              onPress={() => {
-                round.take(student);
-                onTaken();
-              }}
+              id={student.id}
+              name={student.fullName}
+              standing={round.hasRecited(student) ? heard : unheard}
+              onTake={take}
             />
           );
         })}
