@@ -74,7 +74,6 @@ const billEditSchema = billTermsSchema.extend({
   editedByName: z.string().nullable(),
   editedAt: z.string(),
 });
-export type BillEdit = z.output<typeof billEditSchema>;
 
 export const billDetailSchema = billSchema.extend({
   payments: z.array(paymentSchema),

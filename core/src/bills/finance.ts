@@ -33,7 +33,6 @@ export type FinanceRow = z.output<typeof financeRowSchema>;
 export const financeRecapSchema = pageOf(financeRowSchema).extend({ totals: figuresSchema });
 
 const financeMonthSchema = figuresSchema.extend({ month: z.string() });
-export type FinanceMonth = z.output<typeof financeMonthSchema>;
 
 const arrearsRowSchema = z.object({
   ...studentShape,
@@ -42,10 +41,8 @@ const arrearsRowSchema = z.object({
   oldestDueDate: z.string(),
   daysOverdue: z.int(),
 });
-export type ArrearsRow = z.output<typeof arrearsRowSchema>;
 
 const arrearsAgeSchema = z.object({ fromDays: z.int(), amount: z.int(), bills: z.int() });
-export type ArrearsAge = z.output<typeof arrearsAgeSchema>;
 
 const scopeFilters = z.object({
   month: monthField.optional(),
