@@ -39,7 +39,11 @@ export async function listen(
 export function stopOnSignal({ stop }: Running): void {
   // Under npm one Ctrl-C arrives twice, and the second must not cut the first short.
   let stopping: Promise<void> | undefined;
-  for (const signal of ['SIGTERM', 'SIGINT']) {
-    process.on(signal, () => (stopping ??= stop().then(() => process.exit(0))));
+  const shutDown = (): void => void (stopping ??= stop().then(() => process.exit(0)));
+  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, shutDown);
+  // npm hands SIGTERM to a shell, and Debian's dies without passing it on.
+  if (/^(start|serve|demo)$/.test(process.env.npm_lifecycle_event ?? '')) {
+    const shell = process.ppid;
+    setInterval(() => process.ppid !== shell && shutDown(), 250).unref();
   }
 }

@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { renameSync, statSync } from 'node:fs';
@@ -11,7 +11,7 @@ import { databaseFileIn } from '../src/models/openStore';
 import { clientOf, ok, peopleOf } from './support/client';
 import { POSTGRES_URL } from './support/database';
 import { emptyHome, eventually, FIRST_ADMIN, relayTo, serverProcess } from './support/operations';
-import { pondok } from './support/process';
+import { pondok, UNSET } from './support/process';
 import { startSchool } from './support/school';
 
 const UNAVAILABLE = { status: 503, body: { code: 'unavailable' } };
@@ -162,4 +162,15 @@ test('SIGTERM finishes the request in flight, takes no new one, and exits with 0
 
   const restarted = clientOf((await serverProcess(home)).url, admin.token);
   expect((await ok(restarted.get('/deposits'))).items).toMatchObject([{ id: body.id }]);
+});
+
+test('SIGTERM to npm stops the server that it started', async () => {
+  const env = { ...process.env, ...UNSET, ...(await emptyHome()) };
+  const npm = spawn('npm', ['run', 'serve'], { env });
+  let output = '';
+  npm.stdout.on('data', (text) => (output += text));
+  await eventually(() => output).toMatch(/serving at \S+\n/);
+  npm.kill();
+  await once(npm, 'close');
+  await expect(fetch(`${/serving at (\S+)/.exec(output)[1]}/health`)).rejects.toThrow();
 });

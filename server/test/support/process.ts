@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 /** Blank, so that a developer's own environment or .env file cannot reach into a test. */
-const UNSET = Object.fromEntries(
+export const UNSET = Object.fromEntries(
   'PUBLIC_URL TLS_CERT TLS_KEY TRUST_PROXY DATABASE_URL BACKUP_DIR BACKUP_KEEP_DAYS ADMIN_EMAIL ADMIN_PASSWORD'
     .split(' ')
     .map((name) => [name, '']),
