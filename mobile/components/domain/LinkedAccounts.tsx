@@ -6,7 +6,6 @@ import { useAction, useReply } from '../../lib/queries/hooks';
 import { useGo } from '../../lib/routes';
 import { useMay } from '../../lib/store/account';
 import { ask, toast } from '../../lib/store/overlays';
-import { useDebounced } from '../../lib/useDebounced';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -23,7 +22,7 @@ function AccountSheet({
 }): ReactElement {
   const t = useT();
   const [search, setSearch] = useState('');
-  const query = { role: 'student', q: useDebounced(search) } as const;
+  const query = { role: 'student', q: search } as const;
   const { data } = useReply(api.listUsers, { query }, { fleeting: true, keepPrevious: true });
   return (
     <SearchSheet

@@ -25,7 +25,7 @@ export function Figure({ label, value, tone = 'green', onPress, narrow }: Props)
       {...(onPress && { onPress })}
     >
       <Text
-        variant={length > 7 ? 'title' : 'figure'}
+        variant={length > 7 || String(value).startsWith('Rp') ? 'title' : 'figure'}
         tone={tone}
         centred
         style={[styles.value, length > 13 && styles.long]}

@@ -1,6 +1,6 @@
 import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
 import { Picker } from '@react-native-picker/picker';
-import type { ComponentProps, ReactElement } from 'react';
+import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { useT } from '../../lib/i18n';
 import { FONTS, RADIUS, themedStyles, TOUCH, useColors } from '../../lib/theme';
@@ -38,21 +38,25 @@ export function Input({ label, invalid, disabled, style, ...rest }: InputProps):
   );
 }
 
+/** Holds its own text and reports it after a pause, so that typing redraws no list and floods no server. */
 export function SearchBox({
   label,
-  value,
-  onChange,
+  onSearch,
 }: {
   label: string;
-  value: string;
-  onChange: (value: string) => void;
+  onSearch: (search: string) => void;
 }): ReactElement {
+  const [typed, setTyped] = useState('');
+  useEffect(() => {
+    const timer = setTimeout(() => onSearch(typed.trim()), 200);
+    return () => clearTimeout(timer);
+  }, [typed, onSearch]);
   return (
     <Input
       label={label}
       placeholder={label}
-      value={value}
-      onChangeText={onChange}
+      value={typed}
+      onChangeText={setTyped}
       inputMode="search"
       autoCorrect={false}
       maxLength={100}

@@ -27,7 +27,7 @@ export function SearchSheet<Item>({
   const t = useT();
   return (
     <Sheet tall title={title} onClose={onClose}>
-      <SearchBox label={searchLabel} value={search} onChange={onSearch} />
+      <SearchBox label={searchLabel} onSearch={onSearch} />
       <FlashList
         key={search}
         data={items}

@@ -12,7 +12,6 @@ import { useT } from '../../lib/i18n';
 import { useFormats } from '../../lib/i18n/format';
 import { usePages } from '../../lib/queries/hooks';
 import { useGo } from '../../lib/routes';
-import { useDebounced } from '../../lib/useDebounced';
 
 function AccountRow({
   user,
@@ -45,7 +44,7 @@ export function AccountsScreen(): ReactElement {
   const go = useGo();
   const [search, setSearch] = useState('');
   const [role, setRole] = useState<Role>();
-  const q = useDebounced(search) || undefined;
+  const q = search || undefined;
   const roles = ROLES.map((value) => ({
     value,
     label: t(value === 'student' ? 'student' : `role.${value}`),
@@ -58,7 +57,7 @@ export function AccountsScreen(): ReactElement {
       empty={t('noMatches')}
       header={
         <>
-          <SearchBox label={t('account.search')} value={search} onChange={setSearch} />
+          <SearchBox label={t('account.search')} onSearch={setSearch} />
           <Chips<Role | undefined>
             fill
             label={t('account.role')}

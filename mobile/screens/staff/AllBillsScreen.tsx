@@ -9,15 +9,13 @@ import { SearchBox, Select } from '../../components/ui/Input';
 import { Column, Row } from '../../components/ui/Stack';
 import { useT } from '../../lib/i18n';
 import { usePages } from '../../lib/queries/hooks';
-import { useDebounced } from '../../lib/useDebounced';
 
 export function AllBillsScreen(): ReactElement {
   const t = useT();
-  const [search, setSearch] = useState('');
+  const [q, setSearch] = useState('');
   const [status, setStatus] = useState<BillStatus | ''>('');
   const [classGroup, setClassGroup] = useState<string>();
   const [month, setMonth] = useState<string>();
-  const q = useDebounced(search);
   const query = { q, month, classGroup, status: status || undefined };
   const statuses = BILL_STATUSES.map((value) => ({ value, label: t(`bill.${value}`) }));
   return (
@@ -28,7 +26,7 @@ export function AllBillsScreen(): ReactElement {
       emptyIcon={IconReceipt}
       header={
         <>
-          <SearchBox label={t('students.search')} value={search} onChange={setSearch} />
+          <SearchBox label={t('students.search')} onSearch={setSearch} />
           <Row>
             <Column grow>
               <Select<BillStatus | ''>

@@ -24,7 +24,6 @@ import { useLanguage, useT } from '../../lib/i18n';
 import { download, POLL_MS, usePages } from '../../lib/queries/hooks';
 import { useGo } from '../../lib/routes';
 import { useSchool } from '../../lib/store/account';
-import { useDebounced } from '../../lib/useDebounced';
 import { useNow } from '../../lib/useNow';
 
 function Exports({ month, classGroup }: FinanceScope): ReactElement {
@@ -62,8 +61,7 @@ export function FinanceScreen(): ReactElement {
   const go = useGo();
   const [month, setMonth] = useState<string | undefined>(monthAt(useSchool(), useNow()));
   const [classGroup, setClassGroup] = useState<string>();
-  const [search, setSearch] = useState('');
-  const q = useDebounced(search);
+  const [q, setSearch] = useState('');
   const scope = { month, classGroup };
   const pages = usePages(
     api.getFinanceRecap,
@@ -87,7 +85,7 @@ export function FinanceScreen(): ReactElement {
             onPress={() => go.to('Arrears')}
           />
           <Exports {...scope} />
-          <SearchBox label={t('students.search')} value={search} onChange={setSearch} />
+          <SearchBox label={t('students.search')} onSearch={setSearch} />
         </>
       }
       renderItem={({ studentId, studentName, billed, paid, outstanding, ...student }) => (

@@ -12,7 +12,6 @@ import { useT } from '../../lib/i18n';
 import { useStudents } from '../../lib/queries/students';
 import { useGo } from '../../lib/routes';
 import { useMay } from '../../lib/store/account';
-import { useDebounced } from '../../lib/useDebounced';
 
 export function StudentsScreen(): ReactElement {
   const t = useT();
@@ -21,7 +20,7 @@ export function StudentsScreen(): ReactElement {
   const [classGroup, setClassGroup] = useState<string>();
   return (
     <ListScreen
-      pages={useStudents({ q: useDebounced(search), classGroup })}
+      pages={useStudents({ q: search, classGroup })}
       keyOf={({ id }) => id}
       empty={t(search || classGroup ? 'noMatches' : 'students.empty')}
       footer={
@@ -35,7 +34,7 @@ export function StudentsScreen(): ReactElement {
       }
       header={
         <>
-          <SearchBox label={t('students.search')} value={search} onChange={setSearch} />
+          <SearchBox label={t('students.search')} onSearch={setSearch} />
           <ClassFilter value={classGroup} onChange={setClassGroup} />
         </>
       }

@@ -37,7 +37,7 @@ function setPassage(
     form.setValue(name, (passage[name] ?? null) as number, { shouldDirty });
 }
 
-/** The spec's deposit form. With `suggests`, the passage follows the student and type until it is edited. */
+/** The full deposit form. With `suggests`, the passage follows the student and type until it is edited. */
 export function DepositFields({
   form,
   suggests,

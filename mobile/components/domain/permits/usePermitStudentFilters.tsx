@@ -1,7 +1,6 @@
 import type { PermitFilters } from '@pondok/core';
 import { useState, type ReactElement } from 'react';
 import { useT } from '../../../lib/i18n';
-import { useDebounced } from '../../../lib/useDebounced';
 import { SearchBox } from '../../ui/Input';
 import { Column, Row } from '../../ui/Stack';
 import { ClassFilter } from '../ClassFilter';
@@ -11,11 +10,11 @@ export function usePermitStudentFilters(): [Pick<PermitFilters, 'q' | 'classGrou
   const t = useT();
   const [typed, setTyped] = useState('');
   const [classGroup, setClassGroup] = useState<string>();
-  const q = useDebounced(typed).trim() || undefined;
+  const q = typed || undefined;
   const controls = (
     <Row>
       <Column style={{ flex: 6 }}>
-        <SearchBox label={t('permit.search')} value={typed} onChange={setTyped} />
+        <SearchBox label={t('permit.search')} onSearch={setTyped} />
       </Column>
       <Column style={{ flex: 5 }}>
         <ClassFilter value={classGroup} onChange={setClassGroup} />

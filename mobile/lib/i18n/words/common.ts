@@ -7,7 +7,6 @@ import type {
 import type { Refusals, Words } from '../types';
 
 export const commonWords = {
-  add: ['Add', 'Tambah'],
   all: ['All', 'Semua'],
   back: ['Back', 'Kembali'],
   cancel: ['Cancel', 'Batal'],
