@@ -12,7 +12,9 @@ export function useClassOptions(): Option<string>[] {
 export function ClassFilter({
   value,
   onChange,
+  disabled,
 }: {
+  disabled?: boolean;
   value: string | undefined;
   onChange: (classGroup: string | undefined) => void;
 }): ReactElement {
@@ -22,6 +24,7 @@ export function ClassFilter({
     <Select
       label={t('class')}
       options={options}
+      disabled={disabled}
       value={value ?? ''}
       onChange={(name) => onChange(name || undefined)}
     />

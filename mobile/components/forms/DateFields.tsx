@@ -6,9 +6,9 @@ import { useField, type FieldProps } from '../../lib/forms';
 import { useT } from '../../lib/i18n';
 import { useFormats } from '../../lib/i18n/format';
 import { useSchool } from '../../lib/store/account';
-import { IconButton } from '../ui/Button';
+import { Button } from '../ui/Button';
 import { CalendarInput } from '../ui/CalendarInput';
-import { Column, Row } from '../ui/Stack';
+import { Column, Pair } from '../ui/Stack';
 import { Labelled } from './Labelled';
 
 export function DateField<Values extends FieldValues>({
@@ -44,26 +44,23 @@ export function InstantField<Values extends FieldValues>({
   }
   return (
     <Labelled label={`${label} (${useFormats().zone})`} hint={hint} error={error}>
-      <Row>
-        <Column grow style={{ flex: 4 }}>
-          <CalendarInput
-            mode="date"
-            label={`${label}: ${t('date')}`}
-            value={date}
-            onChange={(picked) => change(picked, time)}
-            {...state}
-          />
-        </Column>
-        <Column grow style={{ flex: 3 }}>
-          <CalendarInput
-            mode="time"
-            label={`${label}: ${t('time')}`}
-            value={time}
-            onChange={(picked) => change(date, picked)}
-            {...state}
-          />
-        </Column>
-      </Row>
+      <Pair>
+        <CalendarInput
+          mode="date"
+          label={`${label}: ${t('date')}`}
+          value={date}
+          onChange={(picked) => change(picked, time)}
+          {...state}
+        />
+
+        <CalendarInput
+          mode="time"
+          label={`${label}: ${t('time')}`}
+          value={time}
+          onChange={(picked) => change(date, picked)}
+          {...state}
+        />
+      </Pair>
     </Labelled>
   );
 }
@@ -82,27 +79,30 @@ export function DateRangeFilter({
   onChange: (range: DateRange) => void;
 }): ReactElement {
   const t = useT();
+  const picker = (end: keyof DateRange): ReactElement => (
+    <Labelled label={t(end)}>
+      <CalendarInput
+        mode="date"
+        label={t(end)}
+        value={value[end]}
+        onChange={(date) => onChange({ from: value.from, to: value.to, [end]: date })}
+      />
+    </Labelled>
+  );
   return (
-    <Row style={{ alignItems: 'flex-end' }}>
-      {(['from', 'to'] as const).map((end) => (
-        <Column grow key={end}>
-          <Labelled label={t(end)}>
-            <CalendarInput
-              mode="date"
-              label={t(end)}
-              value={value[end]}
-              onChange={(date) => onChange({ from: value.from, to: value.to, [end]: date })}
-            />
-          </Labelled>
-        </Column>
-      ))}
+    <Column gap={0}>
+      <Pair>
+        {picker('from')}
+        {picker('to')}
+      </Pair>
       {(value.from || value.to) && (
-        <IconButton
-          label={t('clear')}
+        <Button
+          kind="plain"
           icon={IconX}
+          label={t('clear')}
           onPress={() => onChange({ from: undefined, to: undefined })}
         />
       )}
-    </Row>
+    </Column>
   );
 }

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { SPACE } from '../../lib/theme';
+import { SPACE, useIsCramped } from '../../lib/theme';
 
 interface Props extends ViewProps {
   gap?: number;
@@ -26,6 +26,21 @@ export function Row({ wrap, spread, top, style, ...rest }: RowProps): ReactEleme
       {...rest}
       style={[styles.row, wrap && styles.wrap, spread && styles.spread, top && styles.top, style]}
     />
+  );
+}
+
+/** Two controls side by side, or one above the other under large text. */
+export function Pair({
+  children: [first, second],
+}: {
+  children: [ReactNode, ReactNode];
+}): ReactElement {
+  const isSideBySide = !useIsCramped();
+  return (
+    <Column style={isSideBySide && [styles.row, styles.top]}>
+      <Column grow={isSideBySide}>{first}</Column>
+      <Column grow={isSideBySide}>{second}</Column>
+    </Column>
   );
 }
 

@@ -59,7 +59,6 @@ export function AccountsScreen(): ReactElement {
         <>
           <SearchBox label={t('account.search')} onSearch={setSearch} />
           <Chips<Role | undefined>
-            fill
             label={t('account.role')}
             options={[{ value: undefined, label: t('all') }, ...roles]}
             value={role}
@@ -68,7 +67,12 @@ export function AccountsScreen(): ReactElement {
         </>
       }
       footer={
-        <Button icon={IconPlus} label={t('account.add')} onPress={() => go.to('AccountEditor')} />
+        <Button
+          needsSignal
+          icon={IconPlus}
+          label={t('account.add')}
+          onPress={() => go.to('AccountEditor')}
+        />
       }
     />
   );

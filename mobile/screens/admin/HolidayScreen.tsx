@@ -56,7 +56,7 @@ function HolidayForm({ onIssued }: { onIssued: (outcome: HolidayOutcome) => void
     <FormScreen form={form} submitLabel={t('holiday.review')}>
       <Text tone="grey">{t('holiday.intro')}</Text>
       <Labelled label={t('class')}>
-        <ClassFilter value={classGroup} onChange={setClassGroup} />
+        <ClassFilter value={classGroup} onChange={setClassGroup} disabled={form.disabled} />
       </Labelled>
       <StartField form={form} name="startAt" label={t('permit.start')} />
       <DeadlineField

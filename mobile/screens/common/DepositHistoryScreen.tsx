@@ -5,7 +5,7 @@ import { DateRangeFilter, type DateRange } from '../../components/forms/DateFiel
 import { Labelled } from '../../components/forms/Labelled';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { Select } from '../../components/ui/Input';
-import { Column, Row } from '../../components/ui/Stack';
+import { Column, Pair } from '../../components/ui/Stack';
 import { useT } from '../../lib/i18n';
 import { usePages } from '../../lib/queries/hooks';
 import { useParams } from '../../lib/routes';
@@ -39,18 +39,15 @@ export function DepositHistoryScreen(): ReactElement {
       )}
       header={
         <>
-          <Row>
-            <Column grow>
-              <Labelled label={t('type')}>
-                <Select label={t('type')} options={types} value={type} onChange={setType} />
-              </Labelled>
-            </Column>
-            <Column grow>
-              <Labelled label={t('juz')}>
-                <Select label={t('juz')} options={juzOptions} value={juz} onChange={setJuz} />
-              </Labelled>
-            </Column>
-          </Row>
+          <Pair>
+            <Labelled label={t('type')}>
+              <Select label={t('type')} options={types} value={type} onChange={setType} />
+            </Labelled>
+
+            <Labelled label={t('juz')}>
+              <Select label={t('juz')} options={juzOptions} value={juz} onChange={setJuz} />
+            </Labelled>
+          </Pair>
           <DateRangeFilter value={range} onChange={setRange} />
         </>
       }

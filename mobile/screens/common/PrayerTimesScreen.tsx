@@ -31,6 +31,7 @@ function Day({ date, isToday }: { date: string; isToday: boolean }): ReactElemen
           <Text
             key={prayer}
             style={CELL}
+            maxFontSizeMultiplier={1.2}
             variant={isToday ? 'strong' : 'body'}
             tone={isToday ? 'green' : undefined}
           >
@@ -65,7 +66,7 @@ export function PrayerTimesScreen(): ReactElement {
       <Card title={t('prayer.week')} icon={IconCalendar}>
         <Row gap={0}>
           {PRAYERS.map((prayer) => (
-            <Text key={prayer} style={CELL} variant="label">
+            <Text key={prayer} style={CELL} maxFontSizeMultiplier={1.2} variant="label">
               {t(`prayer.${prayer}`)}
             </Text>
           ))}

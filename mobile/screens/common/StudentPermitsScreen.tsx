@@ -12,7 +12,8 @@ import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
 import { useT } from '../../lib/i18n';
 import { dotted } from '../../lib/i18n/permitText';
-import { usePages, useReply } from '../../lib/queries/hooks';
+import { usePages } from '../../lib/queries/hooks';
+import { useStudent } from '../../lib/queries/students';
 import { usePermitSummary } from '../../lib/queries/permits';
 import { useGo } from '../../lib/routes';
 import { useMay, useUser } from '../../lib/store/account';
@@ -25,12 +26,10 @@ function StudentPermits({ studentId }: { studentId: string }): ReactElement {
   const mayRequest = useMay(api.requestPermit);
   const pages = usePages(api.listPermits, { query: { studentId } });
   const { data: summary } = usePermitSummary(studentId);
-  const { data: student } = useReply(
-    api.getStudent,
-    { params: { id: studentId } },
-    { pollMs: false },
-  );
-  const isOwnOfSeveral = useUser().studentIds.length > 1;
+  const { students } = useUser();
+  const own = students.find(({ id }) => id === studentId);
+  const student = useStudent(own ? undefined : studentId).data ?? own;
+  const isOwnOfSeveral = students.length > 1;
   return (
     <ListScreen
       pages={pages}
@@ -54,6 +53,7 @@ function StudentPermits({ studentId }: { studentId: string }): ReactElement {
       footer={
         mayRequest && (
           <Button
+            needsSignal
             icon={IconPlus}
             label={t('permit.new')}
             onPress={() => go.to('PermitRequest', { studentId })}

@@ -6,7 +6,7 @@ import { BillRow } from '../../components/domain/bills/BillRows';
 import { PeriodFilter } from '../../components/domain/bills/FinanceSummary';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { SearchBox, Select } from '../../components/ui/Input';
-import { Column, Row } from '../../components/ui/Stack';
+import { Pair } from '../../components/ui/Stack';
 import { useT } from '../../lib/i18n';
 import { usePages } from '../../lib/queries/hooks';
 
@@ -27,19 +27,16 @@ export function AllBillsScreen(): ReactElement {
       header={
         <>
           <SearchBox label={t('students.search')} onSearch={setSearch} />
-          <Row>
-            <Column grow>
-              <Select<BillStatus | ''>
-                label={t('bill.status')}
-                options={[{ value: '', label: t('bill.anyStatus') }, ...statuses]}
-                value={status}
-                onChange={setStatus}
-              />
-            </Column>
-            <Column grow>
-              <ClassFilter value={classGroup} onChange={setClassGroup} />
-            </Column>
-          </Row>
+          <Pair>
+            <Select<BillStatus | ''>
+              label={t('bill.status')}
+              options={[{ value: '', label: t('bill.anyStatus') }, ...statuses]}
+              value={status}
+              onChange={setStatus}
+            />
+
+            <ClassFilter value={classGroup} onChange={setClassGroup} />
+          </Pair>
           <PeriodFilter month={month} onChange={setMonth} />
         </>
       }

@@ -13,7 +13,7 @@ import { DateRangeFilter, type DateRange } from '../../components/forms/DateFiel
 import { ListScreen } from '../../components/layout/ListScreen';
 import { Button } from '../../components/ui/Button';
 import { Select } from '../../components/ui/Input';
-import { Column, Row } from '../../components/ui/Stack';
+import { Column, Pair } from '../../components/ui/Stack';
 import { useLanguage, useT } from '../../lib/i18n';
 import { download, usePages } from '../../lib/queries/hooks';
 import { useNow } from '../../lib/useNow';
@@ -46,19 +46,16 @@ export function PermitHistoryScreen(): ReactElement {
       header={
         <Column>
           {studentControls}
-          <Row>
-            <Column grow>
-              <Select label={t('type')} options={types} value={type} onChange={setType} />
-            </Column>
-            <Column grow>
-              <Select
-                label={t('permit.status')}
-                options={statuses}
-                value={status}
-                onChange={setStatus}
-              />
-            </Column>
-          </Row>
+          <Pair>
+            <Select label={t('type')} options={types} value={type} onChange={setType} />
+
+            <Select
+              label={t('permit.status')}
+              options={statuses}
+              value={status}
+              onChange={setStatus}
+            />
+          </Pair>
           <DateRangeFilter value={range} onChange={setRange} />
           <Button
             needsSignal

@@ -29,12 +29,14 @@ export function PermitQueueScreen(): ReactElement {
           <Row>
             <Button
               grow
+              needsSignal
               kind="outline"
               label={t('holiday.permits')}
               onPress={() => go.to('Holiday')}
             />
             <Button
               grow
+              needsSignal
               kind="outline"
               icon={IconPlus}
               label={t('permit.new')}

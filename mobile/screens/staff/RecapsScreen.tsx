@@ -33,7 +33,7 @@ export function RecapsScreen(): ReactElement {
       {classGroup ? (
         <Recap classGroup={classGroup} month={month} />
       ) : (
-        <Empty text={t('students.empty')} />
+        <Empty text={t('class.noRoster')} />
       )}
     </Screen>
   );

@@ -18,7 +18,7 @@ import { InstantField } from '../../forms/DateFields';
 import { StudentField } from '../../forms/StudentField';
 import { TextField } from '../../forms/TextFields';
 import { Button } from '../../ui/Button';
-import { Column, Row } from '../../ui/Stack';
+import { Pair } from '../../ui/Stack';
 import { AyahSteppers, PassagePlace } from './PassageInputs';
 import { isWhole, PassageStrip } from './PassageStrip';
 
@@ -84,27 +84,24 @@ export function DepositFields({
   return (
     <>
       <StudentField form={form} name="studentId" label={t('student')} />
-      <Row top>
-        <Column grow>
-          <PickerField
-            form={form}
-            name="type"
-            label={t('type')}
-            options={DEPOSIT_TYPES.map((value) => ({ value, label: t(`deposit.${value}`) }))}
-          />
-        </Column>
-        <Column grow>
-          <PickerField
-            form={form}
-            name="grade"
-            label={t('deposit.grade')}
-            options={DEPOSIT_GRADES.map((value) => ({
-              value,
-              label: `${value} · ${t(`deposit.${value}`)}`,
-            }))}
-          />
-        </Column>
-      </Row>
+      <Pair>
+        <PickerField
+          form={form}
+          name="type"
+          label={t('type')}
+          options={DEPOSIT_TYPES.map((value) => ({ value, label: t(`deposit.${value}`) }))}
+        />
+
+        <PickerField
+          form={form}
+          name="grade"
+          label={t('deposit.grade')}
+          options={DEPOSIT_GRADES.map((value) => ({
+            value,
+            label: `${value} · ${t(`deposit.${value}`)}`,
+          }))}
+        />
+      </Pair>
       <PassagePlace {...inputs} />
       <AyahSteppers {...inputs} backward={place?.bookmark.last[type]?.heading === 'backward'} />
       {isWhole(passage) && <PassageStrip passage={passage} />}

@@ -20,7 +20,7 @@ import { Labelled } from '../../forms/Labelled';
 import { Button, IconButton } from '../../ui/Button';
 import { Select } from '../../ui/Input';
 import { NumberInput } from '../../ui/NumberInput';
-import { Column, Row } from '../../ui/Stack';
+import { Column, Pair, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { isWhole } from './PassageStrip';
 import { SurahInput } from './SurahInput';
@@ -118,23 +118,20 @@ export function PassagePlace({ value, onChange, errors = {} }: PassageInputProps
           />
         </Column>
       </Row>
-      <Row top>
-        <Column grow>
-          <SurahInput
-            label={t('surah')}
-            value={value.surah}
-            error={errors.surah}
-            onChange={(surah) => onChange(portionFrom(ordinalOf(surah, 1)))}
-          />
-        </Column>
-        <Column grow>
-          <SurahInput
-            label={t('passage.endSurah')}
-            value={value.endSurah ?? value.surah}
-            onChange={endIn}
-          />
-        </Column>
-      </Row>
+      <Pair>
+        <SurahInput
+          label={t('surah')}
+          value={value.surah}
+          error={errors.surah}
+          onChange={(surah) => onChange(portionFrom(ordinalOf(surah, 1)))}
+        />
+
+        <SurahInput
+          label={t('passage.endSurah')}
+          value={value.endSurah ?? value.surah}
+          onChange={endIn}
+        />
+      </Pair>
     </>
   );
 }

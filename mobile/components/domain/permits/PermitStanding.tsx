@@ -54,6 +54,8 @@ export function PermitTallyCard({ tally }: { tally: PermitTally }): ReactElement
     <Card title={t('permit.record')} icon={IconChartBar}>
       <Row top gap={4}>
         {PERMIT_TYPES.map((type) => figure(t(`permit.type.${type}`), tally[type]))}
+      </Row>
+      <Row top gap={4}>
         {figure(t('permit.daysAway'), daysAway)}
         {figure(t('permit.timesLate'), tally.timesLate, tally.timesLate ? 'red' : undefined)}
       </Row>
