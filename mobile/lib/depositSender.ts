@@ -4,6 +4,7 @@ import { useConnection } from './store/connection';
 import { changeEntry, useDepositQueue, type QueueEntry } from './store/depositQueue';
 
 const RETRY_MS = 5000;
+const SETTLE_MS = 300;
 
 interface Sender {
   userId: string;
@@ -74,8 +75,10 @@ export function startDepositSender(sender: Sender): () => void {
   }
 
   async function drain(): Promise<void> {
-    if (busy) return;
+    if (busy || !nextEntry(new Set())) return;
     busy = true;
+    // The screen shows the save before any time goes to sending it.
+    await new Promise((resolve) => setTimeout(resolve, SETTLE_MS));
     // One that fails waits for the next round, and holds up none of the rest.
     const failed = new Set<string>();
     for (let entry = nextEntry(failed); entry; entry = nextEntry(failed)) {

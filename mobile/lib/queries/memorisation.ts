@@ -38,6 +38,7 @@ function counted<Student extends Omit<RosterEntry, 'nis'>>(
   entries: QueueEntry[],
 ): Student {
   const bookmark = withWaiting(table, student.id, student.bookmark, entries);
+  if (bookmark === student.bookmark) return student;
   return { ...student, bookmark, currentJuz: currentJuzOf(table, bookmark, student.currentJuz) };
 }
 

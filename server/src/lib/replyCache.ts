@@ -10,15 +10,22 @@ export function etagOf(json: string): string {
 
 /** A reply already turned into JSON and compressed. */
 export class Rendered<Value> {
-  readonly etag: string;
-  readonly gzipped: Buffer;
+  /** For the type checker only. */
+  declare readonly of: Value;
 
-  constructor(value: Value) {
-    const json = JSON.stringify(value);
-    this.etag = etagOf(json);
-    // Copied, since zlib's result holds on to a 16 KB block.
-    this.gzipped = Buffer.from(new Uint8Array(gzipSync(json, { level: 3 })).buffer);
-  }
+  constructor(
+    readonly etag: string,
+    readonly gzipped: Buffer,
+    /** At hand only when the reply has just been built. */
+    readonly json?: string,
+  ) {}
+}
+
+function compress(json: string): Buffer {
+  // Small tables, since setting them up costs more than compressing one reply.
+  const gzipped = gzipSync(json, { level: 1, windowBits: 12, memLevel: 5 });
+  // Copied, since zlib's result holds on to a 16 KB block.
+  return Buffer.from(new Uint8Array(gzipped).buffer);
 }
 
 /**
@@ -34,10 +41,11 @@ export function replyCache<Value>(): (
   return async (key, version, build) => {
     const known = entries.get(key);
     if (known?.version === version) return known.reply;
-    const reply = new Rendered(await build());
+    const json = JSON.stringify(await build());
+    const reply = new Rendered<Value>(etagOf(json), compress(json));
     entries.delete(key);
     entries.set(key, { version, reply });
     if (entries.size > MAX_ENTRIES) entries.delete(entries.keys().next().value!);
-    return reply;
+    return new Rendered(reply.etag, reply.gzipped, json);
   };
 }

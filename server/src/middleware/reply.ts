@@ -21,10 +21,11 @@ function answeredUnchanged(request: Request, response: Response, etag: string): 
 function sendRendered(
   request: Request,
   response: Response,
-  { etag, gzipped }: Rendered<unknown>,
+  { etag, gzipped, json }: Rendered<unknown>,
 ): void {
   if (answeredUnchanged(request, response, etag)) return;
-  if (!request.acceptsEncodings('gzip')) return sendJson(response, 200, gunzipSync(gzipped));
+  if (!request.acceptsEncodings('gzip'))
+    return sendJson(response, 200, json ?? gunzipSync(gzipped));
   response.setHeader('Content-Encoding', 'gzip');
   sendJson(response, 200, gzipped);
 }
