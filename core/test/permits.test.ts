@@ -23,6 +23,15 @@ test.each([
 });
 
 test.each([
+  [undefined, 'required'],
+  [null, 'required'],
+  ['', 'required'],
+  ['2027-02-30T10:00:00Z', 'bad_date'],
+])('a deadline of %j is refused as %s', (expectedReturnAt, problem) => {
+  expect(check(newPermitBody, { expectedReturnAt }).fields.expectedReturnAt).toBe(problem);
+});
+
+test.each([
   ['(000) 123-4567', '0001234567'],
   ['\u202a+62 000\u20111234\u202c', '+620001234'],
   [' ', null],

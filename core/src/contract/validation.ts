@@ -17,9 +17,12 @@ export function messageOf(code: ProblemCode): string {
 }
 
 function problemOf(issue: z.core.$ZodIssue): ProblemCode {
-  // A schema names a particular problem by giving its code as the message.
-  if (isProblemCode(issue.message)) return issue.message;
-  if (issue.input === undefined || issue.input === null || issue.input === '') return 'required';
+  const isEmpty = issue.input === undefined || issue.input === null || issue.input === '';
+  // A schema names a particular problem by giving its code as the message. Most say what to
+  // enter, which serves an empty field too; "not a valid date" does not.
+  if (isProblemCode(issue.message) && !(isEmpty && issue.message === 'bad_date'))
+    return issue.message;
+  if (isEmpty) return 'required';
   if (issue.code === 'too_small') return issue.origin === 'number' ? 'out_of_range' : 'required';
   if (issue.code === 'too_big') return issue.origin === 'number' ? 'out_of_range' : 'too_long';
   return 'invalid';
