@@ -3,9 +3,11 @@ import IconInfoCircle from '@tabler/icons-react-native/IconInfoCircle';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Icon } from '../../lib/routes';
-import { RADIUS, TOUCH, useColors, type Tone } from '../../lib/theme';
+import { RADIUS, TOUCH, useColors, useIsCramped, type Tone } from '../../lib/theme';
 import { Button } from './Button';
 import { Text } from './Text';
+
+const SHORT_TEXT = 24;
 
 interface Props {
   text: string;
@@ -17,8 +19,16 @@ interface Props {
 export function Banner({ text, tone = 'gold', icon, action }: Props): ReactElement {
   const { fill, text: ink } = useColors().pill[tone];
   const Mark = icon ?? (tone === 'red' || tone === 'gold' ? IconAlertTriangle : IconInfoCircle);
+  const isActionBeneath = useIsCramped() && text.length > SHORT_TEXT;
   return (
-    <View style={[styles.banner, !action && styles.padded, { backgroundColor: fill }]}>
+    <View
+      style={[
+        styles.banner,
+        !action && styles.padded,
+        isActionBeneath && styles.wrapping,
+        { backgroundColor: fill },
+      ]}
+    >
       <Mark size={20} color={ink} />
       <Text
         variant="small"
@@ -28,7 +38,11 @@ export function Banner({ text, tone = 'gold', icon, action }: Props): ReactEleme
       >
         {text}
       </Text>
-      {action && <Button kind="plain" {...action} />}
+      {action && (
+        <View style={isActionBeneath && styles.beneath}>
+          <Button kind="plain" {...action} />
+        </View>
+      )}
     </View>
   );
 }
@@ -42,6 +56,8 @@ const styles = StyleSheet.create({
     paddingLeft: 12,
     borderRadius: RADIUS.control,
   },
+  wrapping: { flexWrap: 'wrap', rowGap: 0, paddingRight: 12 },
+  beneath: { width: '100%', alignItems: 'flex-end' },
   padded: { paddingRight: 12 },
   text: { flex: 1, paddingVertical: 6 },
 });

@@ -4,7 +4,7 @@ import { errorText } from '../../lib/i18n';
 import type { Icon } from '../../lib/routes';
 import { useIsOnline } from '../../lib/store/connection';
 import { toast } from '../../lib/store/overlays';
-import { RADIUS, TOUCH, useColors, type Colors } from '../../lib/theme';
+import { RADIUS, TOUCH, useColors, useIsCramped, type Colors } from '../../lib/theme';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
@@ -47,6 +47,7 @@ export function Button({
 }: Props): ReactElement {
   const { ground, ink, edge } = paintOf(useColors(), kind);
   const isOnline = useIsOnline();
+  const hasRoomForIcon = !useIsCramped() || !grow;
   const [busy, setBusy] = useState(false);
   const pending = useRef(false);
   async function press(): Promise<void> {
@@ -77,7 +78,8 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={ink} />
       ) : (
-        Icon && (
+        Icon &&
+        hasRoomForIcon && (
           <View>
             <Icon size={20} color={ink} />
           </View>
@@ -125,6 +127,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     borderWidth: 1,
   },
-  grow: { flex: 1 },
+  grow: { flex: 1, alignSelf: 'stretch' },
   square: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center' },
 });
