@@ -56,6 +56,7 @@ test('acceptance check 7: late permit', async ({ page, school }) => {
   await enter(page, 'Due back', fromNow(-MINUTE_MS));
   await field(page, 'Reason').fill('Periksa gigi');
   await button(page, 'Send request').click();
+  await expect(text(page, 'The time asked for has already passed')).toBeVisible();
   await button(page, `Approve: ${student.fullName}`).dblclick({ delay: 400 });
   await expect(text(page, /^Late$/)).toBeVisible(JOB);
   await expect(text(page, 'Missed the deadline')).toBeVisible();
@@ -187,6 +188,43 @@ test('a holiday is issued, marked in the class round, ticked off and exported', 
   const download = page.waitForEvent('download');
   await button(page, 'Export to Excel').click();
   expect((await download).suggestedFilename()).toMatch(/\.xlsx$/);
+});
+
+test('with no request waiting, an officer files a permit from the tab’s first screen', async ({
+  page,
+  school,
+}) => {
+  await signIn(page, school, school.admin, 'permits');
+  await expect(text(page, 'Nobody is away on a permit')).toBeVisible();
+  await button(page, 'New request').click();
+  await expect(button(page, 'Send request')).toBeVisible();
+});
+
+test('closing the history’s filters clears them', async ({ page, school }) => {
+  const student = await school.addStudent();
+  await file(school, student);
+  await signIn(page, school, school.admin, 'permits');
+  await chip(page, 'History').click();
+  await button(page, 'Filters').click();
+  await field(page, 'Type').selectOption('sick');
+  await expect(text(page, 'Nothing matches')).toBeVisible();
+  await button(page, 'Clear filters').click();
+  await expect(text(page, student.fullName)).toBeVisible();
+});
+
+test('a holiday that would reach nobody is not offered, and its form is not lost', async ({
+  page,
+  school,
+}) => {
+  await file(school, await school.addStudent());
+  await signIn(page, school, school.admin, 'holiday');
+  await chip(page, 'Now').click();
+  await chip(page, 'Tomorrow 17:00').click();
+  await field(page, 'Reason').fill('Libur semester');
+  await button(page, 'Review').click();
+  await expect(text(page, 'Every student here already has an open permit')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(text(page, 'Discard what you entered?')).toBeVisible();
 });
 
 test('an officer extends, backdates a return, and cancels one who did not leave', async ({

@@ -3,6 +3,8 @@ import { useSchool } from '../store/account';
 import { useT } from '.';
 import { useFormats } from './format';
 
+const NO_BREAK = '\u00a0';
+
 export interface PermitText {
   /** "Wed 6 Jan, 17:00 WIB", with the year when it is not this one. */
   when(instant: string): string;
@@ -17,7 +19,8 @@ export function usePermitText(): PermitText {
   const { day, time, zone } = useFormats();
   function clock(instant: string): string {
     const isThisYear = day(instant, 'yyyy') === day(new Date().toISOString(), 'yyyy');
-    return `${day(instant, isThisYear ? 'EEE d MMM' : 'd MMM yyyy')}, ${time(instant)}`;
+    const date = day(instant, isThisYear ? 'EEE d MMM' : 'd MMM yyyy');
+    return `${date.replaceAll(' ', NO_BREAK)}, ${time(instant)}`;
   }
   function span(minutes: number): string {
     const parts = [
@@ -28,10 +31,10 @@ export function usePermitText(): PermitText {
     return parts.flatMap(([unit, n]) => (n ? t(unit, { n }) : [])).join(' ');
   }
   return {
-    when: (instant) => `${clock(instant)} ${zone}`,
+    when: (instant) => `${clock(instant)}${NO_BREAK}${zone}`,
     period({ startAt, expectedReturnAt }) {
       const isOneDay = dateAt(school, startAt) === dateAt(school, expectedReturnAt);
-      return `${clock(startAt)} – ${(isOneDay ? time : clock)(expectedReturnAt)} ${zone}`;
+      return `${clock(startAt)} – ${(isOneDay ? time : clock)(expectedReturnAt)}${NO_BREAK}${zone}`;
     },
     lateness(permit, now) {
       const minutes = minutesLateAt(permit, now);

@@ -20,7 +20,7 @@ import { useT } from '../../lib/i18n';
 import { usePermitText } from '../../lib/i18n/permitText';
 import { useAction } from '../../lib/queries/hooks';
 import { useGo } from '../../lib/routes';
-import { ask } from '../../lib/store/overlays';
+import { ask, toast } from '../../lib/store/overlays';
 
 function HolidayForm({ onIssued }: { onIssued: (outcome: HolidayOutcome) => void }): ReactElement {
   const t = useT();
@@ -31,6 +31,7 @@ function HolidayForm({ onIssued }: { onIssued: (outcome: HolidayOutcome) => void
   const [ids] = useState(() => new Map<string, string>());
   const form = useCheckedForm(holidayBody, {
     defaults: { reason: '' },
+    previews: true,
     async onSubmit(fields) {
       const terms = JSON.stringify([fields, classGroup]);
       if (!ids.has(terms)) ids.set(terms, newId());
@@ -38,6 +39,8 @@ function HolidayForm({ onIssued }: { onIssued: (outcome: HolidayOutcome) => void
       const { created, skipped } = await request(api.issueHoliday, {
         body: { ...body, preview: true },
       });
+      if (created === 0 && skipped.length > 0)
+        return toast(t('holiday.nobodyLeft'), { isError: true });
       const lines = [
         classGroup ?? t('holiday.wholeSchool'),
         words.period(body),
@@ -83,7 +86,11 @@ export function HolidayScreen(): ReactElement {
       emptyIcon={IconCircleCheck}
       header={
         <>
-          <Banner tone="green" text={t('holiday.issued', { n: outcome.created })} />
+          <Banner
+            tone="green"
+            icon={IconCircleCheck}
+            text={t('holiday.issued', { n: outcome.created })}
+          />
           {outcome.skipped.length > 0 && (
             <Text variant="title">{t('holiday.skipped', { n: outcome.skipped.length })}</Text>
           )}

@@ -9,6 +9,7 @@ import {
 import { PermitPass } from '../../components/domain/permits/PermitPass';
 import {
   PERMIT_ICONS,
+  PermitExpiry,
   PermitLateness,
   PermitOutcome,
   PermitPill,
@@ -42,6 +43,13 @@ function PermitFacts({ permit, now }: { permit: Permit; now: string }): ReactEle
         <Text variant="title">{dotted(permit.studentName, permit.classGroup)}</Text>
         <Text>{permit.reason}</Text>
         <PermitLateness permit={permit} now={now} />
+        {permit.status === 'pending' && <PermitExpiry permit={permit} now={now} />}
+        {permit.status === 'rejected' && Boolean(permit.lastNote) && (
+          <Text
+            variant="strong"
+            tone="red"
+          >{`${t('permit.status.rejected')}: ${permit.lastNote}`}</Text>
+        )}
       </Column>
       <Fact label={t('permit.start')}>{words.when(permit.startAt)}</Fact>
       <Fact label={t('permit.deadline')}>{words.when(permit.expectedReturnAt)}</Fact>
@@ -54,7 +62,9 @@ function PermitFacts({ permit, now }: { permit: Permit; now: string }): ReactEle
 }
 
 function StaffButtons({ permit, now }: { permit: Permit; now: string }): ReactElement {
+  const t = useT();
   const { role } = useUser();
+  const mayReturn = permitAllows(permit, 'return', role, now);
   const { data: summary } = usePermitSummary(permit.studentId);
   const [isDecidedHere, setDecidedHere] = useState(false);
   const contact = permit.collectorPhone
@@ -70,8 +80,12 @@ function StaffButtons({ permit, now }: { permit: Permit; now: string }): ReactEl
     );
   return (
     <Row>
-      {contact && <CallButton contact={contact} />}
-      {permitAllows(permit, 'return', role, now) && <ReturnedButton permit={permit} />}
+      {contact ? (
+        <CallButton contact={contact} />
+      ) : (
+        !mayReturn && <Text tone="grey">{t('permit.noPhone')}</Text>
+      )}
+      {mayReturn && <ReturnedButton permit={permit} />}
     </Row>
   );
 }
@@ -89,8 +103,16 @@ export function PermitScreen(): ReactElement {
       <Loaded query={query}>
         {(permit) => (
           <>
-            {permit.status === 'approved' && !isStaff && <PermitPass permit={permit} />}
-            <PermitFacts permit={permit} now={now} />
+            {permit.status === 'approved' && !isStaff ? (
+              <>
+                <PermitPass permit={permit} />
+                <Card title={t('reason')} icon={PERMIT_ICONS[permit.type]}>
+                  <Text>{permit.reason}</Text>
+                </Card>
+              </>
+            ) : (
+              <PermitFacts permit={permit} now={now} />
+            )}
             <PermitAmendments permit={permit} now={now} />
             <PermitTimeline permit={permit} />
             {permit.status === 'approved' && isStaff && <PermitPass permit={permit} />}

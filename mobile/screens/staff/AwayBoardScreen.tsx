@@ -1,8 +1,8 @@
 import { api, awayGroupOf, type AwayPermit } from '@pondok/core';
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
-import IconListCheck from '@tabler/icons-react-native/IconListCheck';
 import { useState, type ReactElement } from 'react';
 import { AwayRow, AwayTick } from '../../components/domain/permits/AwayRow';
+import { NewPermitButton } from '../../components/domain/permits/PermitButtons';
 import { PermitReturnSheet } from '../../components/domain/permits/PermitSheets';
 import { usePermitStudentFilters } from '../../components/domain/permits/usePermitStudentFilters';
 import { ListScreen } from '../../components/layout/ListScreen';
@@ -121,14 +121,19 @@ export function AwayBoardScreen(): ReactElement {
         ticked ? (
           <TickingBar listed={listed} ticked={ticked} onChange={setTicked} />
         ) : (
-          mayReturn &&
-          listed.length > 1 && (
-            <Button
-              kind="outline"
-              icon={IconListCheck}
-              label={t('permit.tickSeveral')}
-              onPress={() => setTicked(new Set())}
-            />
+          mayReturn && (
+            <Row>
+              {listed.length > 1 && (
+                <Button
+                  grow
+                  needsSignal
+                  kind="outline"
+                  label={t('permit.tickSeveral')}
+                  onPress={() => setTicked(new Set())}
+                />
+              )}
+              <NewPermitButton />
+            </Row>
           )
         )
       }

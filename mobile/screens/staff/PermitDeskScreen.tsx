@@ -11,25 +11,30 @@ import { AwayBoardScreen } from './AwayBoardScreen';
 import { PermitHistoryScreen } from './PermitHistoryScreen';
 import { PermitQueueScreen } from './PermitQueueScreen';
 
-const VIEWS = { requests: PermitQueueScreen, away: AwayBoardScreen, history: PermitHistoryScreen };
-
 /** The staff's tab. It opens on the requests if any wait, and else on who is away. */
 export function PermitDeskScreen(): ReactElement {
   const t = useT();
   const styles = usePageStyles();
   const permits = useAttention().data?.permits;
-  const [view, setView] = useState<keyof typeof VIEWS>();
+  const [view, setView] = useState<'requests' | 'away' | 'history'>();
   if (permits && !view) setView(permits.pending ? 'requests' : 'away');
-  const Shown = VIEWS[view ?? 'away'];
+  const shown = view ?? 'away';
   const counted = (label: string, count?: number): string =>
     count ? `${label} (${count})` : label;
+  const lateBanner = Boolean(permits?.late) && (
+    <Banner
+      tone="red"
+      text={t('permit.lateCount', { n: permits?.late })}
+      action={{ label: t('seeAll'), onPress: () => setView('away') }}
+    />
+  );
   return (
     <View style={styles.page}>
-      <Column style={[styles.readable, { paddingTop: SPACE.between }]}>
+      <Column style={[styles.readable, { paddingVertical: SPACE.tight }]}>
         <Chips
           fill
           label={t('permit.tab')}
-          value={view ?? 'away'}
+          value={shown}
           onChange={setView}
           options={[
             { value: 'requests', label: counted(t('permit.requests'), permits?.pending) },
@@ -37,15 +42,10 @@ export function PermitDeskScreen(): ReactElement {
             { value: 'history', label: t('permit.history') },
           ]}
         />
-        {view === 'requests' && Boolean(permits?.late) && (
-          <Banner
-            tone="red"
-            text={t('permit.lateCount', { n: permits?.late })}
-            action={{ label: t('seeAll'), onPress: () => setView('away') }}
-          />
-        )}
       </Column>
-      <Shown />
+      {shown === 'requests' && <PermitQueueScreen header={lateBanner} />}
+      {shown === 'away' && <AwayBoardScreen />}
+      {shown === 'history' && <PermitHistoryScreen />}
     </View>
   );
 }

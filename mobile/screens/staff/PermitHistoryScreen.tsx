@@ -5,7 +5,7 @@ import {
   type PermitStatus,
   type PermitType,
 } from '@pondok/core';
-import IconFileSpreadsheet from '@tabler/icons-react-native/IconFileSpreadsheet';
+import IconFilter from '@tabler/icons-react-native/IconFilter';
 import { useState, type ReactElement } from 'react';
 import { PermitRow } from '../../components/domain/permits/PermitRow';
 import { usePermitStudentFilters } from '../../components/domain/permits/usePermitStudentFilters';
@@ -13,7 +13,7 @@ import { DateRangeFilter, type DateRange } from '../../components/forms/DateFiel
 import { ListScreen } from '../../components/layout/ListScreen';
 import { Button } from '../../components/ui/Button';
 import { Select } from '../../components/ui/Input';
-import { Column, Pair } from '../../components/ui/Stack';
+import { Column, Pair, Row } from '../../components/ui/Stack';
 import { useLanguage, useT } from '../../lib/i18n';
 import { download, usePages } from '../../lib/queries/hooks';
 import { useNow } from '../../lib/useNow';
@@ -26,6 +26,7 @@ export function PermitHistoryScreen(): ReactElement {
   const [type, setType] = useState<PermitType | ''>('');
   const [status, setStatus] = useState<PermitStatus | ''>('');
   const [range, setRange] = useState<DateRange>({});
+  const [isNarrowing, setNarrowing] = useState(false);
   const query = { ...students, ...range, type: type || undefined, status: status || undefined };
   const isFiltered = Object.values(query).some(Boolean);
   const pages = usePages(api.listPermits, { query }, { fleeting: isFiltered, keepPrevious: true });
@@ -37,6 +38,12 @@ export function PermitHistoryScreen(): ReactElement {
     { value: '' as const, label: t('permit.allStatuses') },
     ...PERMIT_STATUSES.map((value) => ({ value, label: t(`permit.status.${value}`) })),
   ];
+  function toggleFilters(): void {
+    setNarrowing(!isNarrowing);
+    setType('');
+    setStatus('');
+    setRange({});
+  }
   return (
     <ListScreen
       pages={pages}
@@ -46,25 +53,38 @@ export function PermitHistoryScreen(): ReactElement {
       header={
         <Column>
           {studentControls}
-          <Pair>
-            <Select label={t('type')} options={types} value={type} onChange={setType} />
+          {isNarrowing && (
+            <>
+              <Pair>
+                <Select label={t('type')} options={types} value={type} onChange={setType} />
 
-            <Select
-              label={t('permit.status')}
-              options={statuses}
-              value={status}
-              onChange={setStatus}
+                <Select
+                  label={t('permit.status')}
+                  options={statuses}
+                  value={status}
+                  onChange={setStatus}
+                />
+              </Pair>
+              <DateRangeFilter value={range} onChange={setRange} />
+            </>
+          )}
+          <Row>
+            <Button
+              grow
+              kind="outline"
+              icon={isNarrowing ? undefined : IconFilter}
+              label={t(isNarrowing ? 'permit.clearFilters' : 'filters')}
+              onPress={toggleFilters}
             />
-          </Pair>
-          <DateRangeFilter value={range} onChange={setRange} />
-          <Button
-            needsSignal
-            kind="outline"
-            icon={IconFileSpreadsheet}
-            label={t('permit.export')}
-            disabled={!pages.items?.length}
-            onPress={() => download(api.exportPermits, { query: { ...query, language } })}
-          />
+            <Button
+              grow
+              needsSignal
+              kind="outline"
+              label={t('permit.export')}
+              disabled={!pages.items?.length}
+              onPress={() => download(api.exportPermits, { query: { ...query, language } })}
+            />
+          </Row>
         </Column>
       }
     />

@@ -1,7 +1,7 @@
 import { api } from '@pondok/core';
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
-import IconPlus from '@tabler/icons-react-native/IconPlus';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { NewPermitButton } from '../../components/domain/permits/PermitButtons';
 import { QueuedPermitCard } from '../../components/domain/permits/QueuedPermitCard';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { Button } from '../../components/ui/Button';
@@ -10,11 +10,13 @@ import { useT } from '../../lib/i18n';
 import { usePages } from '../../lib/queries/hooks';
 import { useGo } from '../../lib/routes';
 import { useMay } from '../../lib/store/account';
+import { useNow } from '../../lib/useNow';
 import { useSettledInPlace } from '../../lib/useSettledInPlace';
 
-export function PermitQueueScreen(): ReactElement {
+export function PermitQueueScreen({ header }: { header?: ReactNode }): ReactElement {
   const t = useT();
   const go = useGo();
+  const now = useNow();
   const pages = usePages(api.listPermitQueue);
   const [items, keep] = useSettledInPlace(pages.items, 'requestedAt');
   return (
@@ -23,7 +25,8 @@ export function PermitQueueScreen(): ReactElement {
       keyOf={({ id }) => id}
       empty={t('permit.queueEmpty')}
       emptyIcon={IconCircleCheck}
-      renderItem={(permit) => <QueuedPermitCard permit={permit} onDecided={keep} />}
+      renderItem={(permit) => <QueuedPermitCard permit={permit} now={now} onDecided={keep} />}
+      header={header}
       footer={
         useMay(api.issueHoliday) && (
           <Row>
@@ -34,14 +37,7 @@ export function PermitQueueScreen(): ReactElement {
               label={t('holiday.permits')}
               onPress={() => go.to('Holiday')}
             />
-            <Button
-              grow
-              needsSignal
-              kind="outline"
-              icon={IconPlus}
-              label={t('permit.new')}
-              onPress={() => go.to('PermitRequest')}
-            />
+            <NewPermitButton />
           </Row>
         )
       }

@@ -19,10 +19,11 @@ function Shortcuts<Values extends FieldValues>({
   name,
   label,
   options,
-}: FieldProps<Values> & { options: Option<string>[] }): ReactElement {
+}: FieldProps<Values> & { options: (Option<string> & { caption?: string })[] }): ReactElement {
   const { value, onChange, state } = useField<string, Values>(form, name);
   return (
     <Chips
+      fill
       label={label}
       options={options}
       value={value}
@@ -42,7 +43,8 @@ export function StartField<Values extends FieldValues>(field: FieldProps<Values>
     { value: now, label: t('permit.now') },
     {
       value: instantOf(school, shiftDate(dateAt(school, now), 1), time),
-      label: t('permit.tomorrowAt', { time }),
+      label: t('permit.tomorrow'),
+      caption: time,
     },
   ];
   return (
@@ -63,10 +65,9 @@ export function DeadlineField<Values extends FieldValues>({
   const formats = useFormats();
   const now = useNow();
   const options = usualDeadlines(school, after && after > now ? after : now).map((value) => {
-    const time = formats.time(value);
     const daysAhead = daysBetween(dateAt(school, now), dateAt(school, value));
-    const near = [t('permit.backBy', { time }), t('permit.tomorrowAt', { time })][daysAhead];
-    return { value, label: near ?? `${formats.day(value, 'EEE d MMM')}, ${time}` };
+    const near = [t('today'), t('permit.tomorrow')][daysAhead];
+    return { value, label: near ?? formats.day(value, 'EEE d MMM'), caption: formats.time(value) };
   });
   return (
     <Column>

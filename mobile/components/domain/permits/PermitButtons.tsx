@@ -1,11 +1,13 @@
 import { api, type Permit, type PermitContact } from '@pondok/core';
 import IconPhone from '@tabler/icons-react-native/IconPhone';
+import IconPlus from '@tabler/icons-react-native/IconPlus';
 import { useState, type ReactElement } from 'react';
 import { dial } from '../../../lib/device/dialler';
 import { buzzSuccess } from '../../../lib/device/haptics';
 import { useT } from '../../../lib/i18n';
 import { dotted } from '../../../lib/i18n/permitText';
 import { useAction } from '../../../lib/queries/hooks';
+import { useGo } from '../../../lib/routes';
 import { ReasonSheet } from '../../forms/ReasonSheet';
 import { Button } from '../../ui/Button';
 
@@ -81,6 +83,21 @@ export function CallButton({ contact }: { contact: PermitContact }): ReactElemen
       label={t('permit.call')}
       spokenLabel={t('permit.callWho', { who: dotted(contact.name, contact.phone) })}
       onPress={() => dial(contact.phone)}
+    />
+  );
+}
+
+export function NewPermitButton(): ReactElement {
+  const t = useT();
+  const go = useGo();
+  return (
+    <Button
+      grow
+      needsSignal
+      kind="outline"
+      icon={IconPlus}
+      label={t('permit.new')}
+      onPress={() => go.to('PermitRequest')}
     />
   );
 }

@@ -47,7 +47,7 @@ export function PermitPass({ permit }: { permit: Permit }): ReactElement {
         <LinearGradient colors={gradient} style={styles.part}>
           <Row spread>
             <Text variant="title" color={onBrand}>
-              {dotted(t('permit.pass'), t(`permit.type.${permit.type}`))}
+              {t('permit.pass')}
             </Text>
             <Column>
               <PermitPill status={permit.status} />
@@ -59,10 +59,13 @@ export function PermitPass({ permit }: { permit: Permit }): ReactElement {
         </LinearGradient>
         <Column style={styles.part}>
           <Column gap={0}>
-            <Text variant="figure">{permit.studentName}</Text>
+            <Text variant="figure" maxFontSizeMultiplier={1.1}>
+              {permit.studentName}
+            </Text>
             <Text tone="grey">
               {dotted(`${t('class')} ${permit.classGroup}`, `NIS ${permit.nis}`)}
             </Text>
+            <Text variant="strong">{t(`permit.type.${permit.type}`)}</Text>
           </Column>
           <PassLine label={t('permit.start')} value={inFull(permit.startAt)} />
           <PassLine large label={t('permit.deadline')} value={inFull(permit.expectedReturnAt)} />

@@ -46,6 +46,22 @@ export function PermitLateness({
   ) : null;
 }
 
+/** Warns whoever decides a request that has waited past its own deadline. */
+export function PermitExpiry({
+  permit,
+  now,
+}: {
+  permit: Permit;
+  now: string;
+}): ReactElement | null {
+  const t = useT();
+  return permit.expectedReturnAt < now ? (
+    <Text variant="small" tone="red">
+      {t('permit.expired')}
+    </Text>
+  ) : null;
+}
+
 /** A line of a history: the whole school's when `named`, else one student's. */
 export function PermitRow({
   permit,
@@ -60,22 +76,21 @@ export function PermitRow({
   const go = useGo();
   const words = usePermitText();
   const type = t(`permit.type.${permit.type}`);
+  const remark = permit.status === 'rejected' ? permit.lastNote : words.lateness(permit, now);
   return (
     <ListRow
-      title={named ? permit.studentName : type}
-      lines={[
-        named ? dotted(permit.classGroup, type, permit.reason) : permit.reason,
-        words.period(permit),
-      ]}
-      trailing={<PermitPill status={permit.status} />}
+      title={named ? dotted(permit.studentName, permit.classGroup) : type}
+      lines={[named ? dotted(type, permit.reason) : permit.reason, words.period(permit)]}
       onPress={() => go.to('Permit', { id: permit.id })}
     >
-      <PermitLateness permit={permit} now={now} />
-      {permit.status === 'rejected' && Boolean(permit.lastNote) && (
-        <Text variant="small" tone="red">
-          {permit.lastNote}
-        </Text>
-      )}
+      <Row wrap style={{ paddingTop: 4 }}>
+        <PermitPill status={permit.status} />
+        {Boolean(remark) && (
+          <Text variant="small" tone="red">
+            {remark}
+          </Text>
+        )}
+      </Row>
     </ListRow>
   );
 }

@@ -1,7 +1,8 @@
 import { isAwayOn, PERMIT_TYPES, type Permit, type PermitTally } from '@pondok/core';
 import IconChartBar from '@tabler/icons-react-native/IconChartBar';
 import type { ReactElement } from 'react';
-import { useLanguage, useT } from '../../../lib/i18n';
+import { useT } from '../../../lib/i18n';
+import { useDecimal } from '../../../lib/i18n/decimal';
 import { dotted, usePermitText } from '../../../lib/i18n/permitText';
 import { useGo } from '../../../lib/routes';
 import type { Tone } from '../../../lib/theme';
@@ -39,7 +40,7 @@ export function OpenPermitCard({ permit, now }: { permit: Permit; now: string })
 
 export function PermitTallyCard({ tally }: { tally: PermitTally }): ReactElement {
   const t = useT();
-  const daysAway = String(tally.daysAway).replace('.', useLanguage() === 'id' ? ',' : '.');
+  const daysAway = useDecimal()(tally.daysAway);
   const figure = (label: string, value: string | number, tone?: Tone): ReactElement => (
     <Column grow gap={0} key={label}>
       <Text variant="title" tone={tone} centred>

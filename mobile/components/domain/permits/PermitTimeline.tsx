@@ -15,11 +15,13 @@ export function PermitTimeline({ permit }: { permit: PermitDetail }): ReactEleme
   const styles = useStyles();
   const { accent } = useColors();
   const words = usePermitText();
-  function timeConcerned({ action, expectedReturnAt }: PermitEvent): string | undefined {
+  function timeConcerned({ action, at, expectedReturnAt }: PermitEvent): string | undefined {
     if (action === 'returned' && permit.returnedAt) {
       const verdict = words.lateness(permit, permit.returnedAt) ?? t('permit.onTime');
-      return dotted(t('permit.backAt', { when: words.when(permit.returnedAt) }), verdict);
+      const when = words.when(permit.returnedAt);
+      return dotted(when !== words.when(at) && t('permit.backAt', { when }), verdict);
     }
+    if (action === 'late' && words.when(at) === words.when(expectedReturnAt)) return undefined;
     const isAboutDeadline = ['requested', 'extended', 'late'].includes(action);
     return isAboutDeadline ? t('permit.dueAt', { when: words.when(expectedReturnAt) }) : undefined;
   }

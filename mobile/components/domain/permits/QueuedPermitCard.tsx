@@ -9,7 +9,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { DecisionButtons } from './PermitButtons';
-import { PermitOutcome } from './PermitRow';
+import { PermitExpiry, PermitOutcome } from './PermitRow';
 
 function RecentRecord({ recent }: Pick<QueuedPermit, 'recent'>): ReactElement {
   const t = useT();
@@ -38,9 +38,11 @@ function RecentRecord({ recent }: Pick<QueuedPermit, 'recent'>): ReactElement {
 
 export function QueuedPermitCard({
   permit,
+  now,
   onDecided,
 }: {
   permit: QueuedPermit;
+  now: string;
   onDecided: (permit: QueuedPermit) => void;
 }): ReactElement {
   const t = useT();
@@ -65,6 +67,7 @@ export function QueuedPermitCard({
     >
       <Text>{dotted(t(`permit.type.${permit.type}`), permit.reason)}</Text>
       <Text variant="small">{words.period(permit)}</Text>
+      <PermitExpiry permit={permit} now={now} />
       {who !== '' && (
         <Text variant="small" tone="grey">
           {t('permit.collectedBy', { who })}
