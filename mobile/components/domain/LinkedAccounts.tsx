@@ -11,27 +11,31 @@ import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { SearchSheet } from '../ui/SearchSheet';
 import { Row } from '../ui/Stack';
+import { Pending } from '../ui/States';
 import { Text } from '../ui/Text';
 
 function AccountSheet({
+  studentId,
   onPick,
   onClose,
 }: {
+  studentId: string;
   onPick: (user: User) => void;
   onClose: () => void;
 }): ReactElement {
   const t = useT();
   const [search, setSearch] = useState('');
   const query = { role: 'student', q: search } as const;
-  const { data } = useReply(api.listUsers, { query }, { fleeting: true, keepPrevious: true });
+  const accounts = useReply(api.listUsers, { query }, { fleeting: true, keepPrevious: true });
   return (
     <SearchSheet
       title={t('students.linkAccount')}
-      searchLabel={t('search')}
+      searchLabel={t('account.search')}
       search={search}
       onSearch={setSearch}
       onClose={onClose}
-      items={data?.items ?? []}
+      items={accounts.data?.items.filter(({ studentIds }) => !studentIds.includes(studentId)) ?? []}
+      placeholder={!accounts.data && <Pending {...accounts} />}
       renderItem={(user) => (
         <ListRow
           flat
@@ -49,8 +53,8 @@ export function LinkedAccounts({ student }: { student: Student }): ReactElement 
   const go = useGo();
   const mayEdit = useMay(api.editUser);
   const [isPicking, setPicking] = useState(false);
-  const accounts = useReply(api.listUsers, { query: { studentId: student.id } }, { pollMs: false })
-    .data?.items;
+  const linked = useReply(api.listUsers, { query: { studentId: student.id } }, { pollMs: false });
+  const accounts = linked.data?.items;
   const edit = useAction(api.editUser);
 
   async function link({ id, studentIds, fullName }: User): Promise<void> {
@@ -82,6 +86,7 @@ export function LinkedAccounts({ student }: { student: Student }): ReactElement 
 
   return (
     <Card title={t('students.accounts')} icon={IconUserCircle}>
+      {!accounts && linked.error && <Text tone="grey">{errorText(linked.error)}</Text>}
       {accounts?.length === 0 && <Text tone="grey">{t('students.noAccounts')}</Text>}
       {accounts?.map((user) => (
         <ListRow
@@ -106,6 +111,7 @@ export function LinkedAccounts({ student }: { student: Student }): ReactElement 
           <Button
             grow
             kind="outline"
+            needsSignal
             label={t('students.newAccount')}
             onPress={() => go.to('StudentAccount', { studentId: student.id })}
           />
@@ -118,7 +124,9 @@ export function LinkedAccounts({ student }: { student: Student }): ReactElement 
           />
         </Row>
       )}
-      {isPicking && <AccountSheet onPick={link} onClose={() => setPicking(false)} />}
+      {isPicking && (
+        <AccountSheet studentId={student.id} onPick={link} onClose={() => setPicking(false)} />
+      )}
     </Card>
   );
 }

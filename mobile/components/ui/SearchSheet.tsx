@@ -11,6 +11,8 @@ interface Props<Item> {
   search: string;
   onSearch: (search: string) => void;
   items: readonly Item[];
+  /** Stands in for items that have not arrived. */
+  placeholder?: ReactElement | false;
   renderItem: (item: Item) => ReactElement;
   onClose: () => void;
 }
@@ -21,6 +23,7 @@ export function SearchSheet<Item>({
   search,
   onSearch,
   items,
+  placeholder,
   renderItem,
   onClose,
 }: Props<Item>): ReactElement {
@@ -33,7 +36,7 @@ export function SearchSheet<Item>({
         data={items}
         renderItem={({ item }) => renderItem(item)}
         keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={<Empty text={t('noMatches')} />}
+        ListEmptyComponent={placeholder || <Empty text={t('noMatches')} />}
       />
     </Sheet>
   );

@@ -59,6 +59,7 @@ export function AccountsScreen(): ReactElement {
         <>
           <SearchBox label={t('account.search')} onSearch={setSearch} />
           <Chips<Role | undefined>
+            fill
             label={t('account.role')}
             options={[{ value: undefined, label: t('all') }, ...roles]}
             value={role}

@@ -1,8 +1,7 @@
 import { api, dateAt } from '@pondok/core';
 import type { ReactElement } from 'react';
-import { useClassOptions } from '../../components/domain/ClassFilter';
+import { ClassField } from '../../components/domain/diniyah/ClassField';
 import { SuggestedField } from '../../components/domain/diniyah/SuggestedField';
-import { PickerField } from '../../components/forms/ChoiceFields';
 import { DateField } from '../../components/forms/DateFields';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { newId } from '../../lib/device/ids';
@@ -28,7 +27,7 @@ export function NewSessionScreen(): ReactElement {
   });
   return (
     <FormScreen form={form} submitLabel={t('diniyah.startSession')}>
-      <PickerField form={form} name="classGroup" label={t('class')} options={useClassOptions()} />
+      <ClassField form={form} name="classGroup" />
       <DateField form={form} name="date" label={t('date')} />
       <SuggestedField
         form={form}

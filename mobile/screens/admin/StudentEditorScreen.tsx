@@ -1,4 +1,11 @@
-import { api, DEFAULT_STARTING_JUZ, GENDERS, JUZ_NUMBERS, type Student } from '@pondok/core';
+import {
+  api,
+  DEFAULT_STARTING_JUZ,
+  foldText,
+  GENDERS,
+  JUZ_NUMBERS,
+  type Student,
+} from '@pondok/core';
 import type { ReactElement } from 'react';
 import { ChipsField, PickerField, ToggleField } from '../../components/forms/ChoiceFields';
 import { FormScreen } from '../../components/forms/FormScreen';
@@ -18,6 +25,7 @@ function StudentForm({ student }: { student?: Student }): ReactElement {
   const go = useGo();
   const add = useAction(api.addStudent);
   const edit = useAction(api.editStudent);
+  const classes = useClassNames();
   useTitle(student && t('students.edit'));
   const form = useCheckedForm(api.addStudent.body, {
     defaults: student
@@ -30,7 +38,11 @@ function StudentForm({ student }: { student?: Student }): ReactElement {
           active: true,
           currentJuz: DEFAULT_STARTING_JUZ,
         },
-    async onSubmit(body) {
+    async onSubmit(fields) {
+      // "7a" means 7A, not a class of its own.
+      const known = classes.find((name) => foldText(name) === foldText(fields.classGroup));
+      const isKept = fields.classGroup === student?.classGroup;
+      const body = { ...fields, classGroup: known && !isKept ? known : fields.classGroup };
       const { id } = await (student
         ? edit.mutateAsync({ params: { id: student.id }, body })
         : add.mutateAsync({ body }));
@@ -51,7 +63,7 @@ function StudentForm({ student }: { student?: Student }): ReactElement {
         form={form}
         name="classGroup"
         label={t('class')}
-        hint={useClassNames().slice(0, 12).join(', ')}
+        hint={classes.slice(0, 12).join(', ')}
         autoCapitalize="characters"
       />
       <PickerField

@@ -1,8 +1,7 @@
 import { api, dateAt, gradeSheetKeySchema, termOn } from '@pondok/core';
 import type { ReactElement } from 'react';
-import { useClassOptions } from '../../components/domain/ClassFilter';
+import { ClassField } from '../../components/domain/diniyah/ClassField';
 import { SuggestedField } from '../../components/domain/diniyah/SuggestedField';
-import { PickerField } from '../../components/forms/ChoiceFields';
 import { Submit } from '../../components/forms/FormScreen';
 import { Screen } from '../../components/layout/Screen';
 import { useCheckedForm } from '../../lib/forms';
@@ -24,7 +23,7 @@ export function GradesScreen(): ReactElement {
   });
   return (
     <Screen footer={<Submit form={form} submitLabel={t('diniyah.openSheet')} />}>
-      <PickerField form={form} name="classGroup" label={t('class')} options={useClassOptions()} />
+      <ClassField form={form} name="classGroup" />
       <SuggestedField
         form={form}
         name="subject"

@@ -1,6 +1,6 @@
 import { monthAt } from '@pondok/core';
 import { useState, type ReactElement } from 'react';
-import { useClassOptions } from '../../components/domain/ClassFilter';
+import { useClassOptions, useHasNoClasses } from '../../components/domain/ClassFilter';
 import {
   AttendanceRecap,
   RECAP_KINDS,
@@ -11,30 +11,38 @@ import { Screen } from '../../components/layout/Screen';
 import { Chips } from '../../components/ui/Chips';
 import { Select } from '../../components/ui/Input';
 import { MonthStepper } from '../../components/ui/MonthStepper';
-import { Empty } from '../../components/ui/States';
+import { Empty, Pending } from '../../components/ui/States';
 import { useT } from '../../lib/i18n';
 import { useSchool } from '../../lib/store/account';
+import { syncRosters } from '../../lib/store/roster';
 import { useNow } from '../../lib/useNow';
 
 export function RecapsScreen(): ReactElement {
   const t = useT();
   const classes = useClassOptions();
+  const hasNoClasses = useHasNoClasses();
   const [kind, setKind] = useState<RecapKind>('recitation');
   const [month, setMonth] = useState(monthAt(useSchool(), useNow()));
   const [chosenClass, setClass] = useState<string>();
   const classGroup = chosenClass ?? classes[0]?.value;
   const kinds = RECAP_KINDS.map((value) => ({ value, label: t(`recaps.${value}`) }));
   const Recap = kind === 'recitation' ? RecitationRecap : AttendanceRecap;
+  if (!classGroup)
+    return (
+      <Screen>
+        {hasNoClasses ? (
+          <Empty text={t('class.noRoster')} />
+        ) : (
+          <Pending error={null} refetch={() => syncRosters('now')} />
+        )}
+      </Screen>
+    );
   return (
     <Screen>
       <Chips fill label={t('type')} options={kinds} value={kind} onChange={setKind} />
       <Select label={t('class')} options={classes} value={classGroup} onChange={setClass} />
       <MonthStepper value={month} onChange={setMonth} />
-      {classGroup ? (
-        <Recap classGroup={classGroup} month={month} />
-      ) : (
-        <Empty text={t('class.noRoster')} />
-      )}
+      <Recap classGroup={classGroup} month={month} />
     </Screen>
   );
 }

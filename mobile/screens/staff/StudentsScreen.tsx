@@ -26,6 +26,7 @@ export function StudentsScreen(): ReactElement {
       footer={
         useMay(api.addStudent) && (
           <Button
+            needsSignal
             icon={IconPlus}
             label={t('students.add')}
             onPress={() => go.to('StudentEditor')}

@@ -52,7 +52,7 @@ export function RecapTable<Item extends RecapStudent>({
         </Row>
         {items.map((item) => (
           <Row key={item.studentId} role="row" gap={0} style={styles.row}>
-            <Text role="rowheader" variant="small" style={styles.name}>
+            <Text role="rowheader" variant="small" maxFontSizeMultiplier={1.2} style={styles.name}>
               {item.studentName}
             </Text>
             {columns.map(({ name, cellOf, wide }) => (
@@ -75,7 +75,7 @@ export function RecapTable<Item extends RecapStudent>({
 
 const useStyles = themedStyles((colors) => ({
   row: { paddingVertical: 5, borderBottomWidth: 1, borderBottomColor: colors.divider },
-  name: { flex: 1 },
-  count: { width: 30, textAlign: 'right' },
-  wide: { width: 44, textAlign: 'right' },
+  name: { flex: 1, minWidth: 0 },
+  count: { width: 30, flexShrink: 0, textAlign: 'right' },
+  wide: { width: 44, flexShrink: 0, textAlign: 'right' },
 }));
