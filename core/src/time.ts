@@ -49,8 +49,14 @@ export function daysBetween(earlier: string, later: string): number {
   return Math.round((Date.parse(later) - Date.parse(earlier)) / DAY_MS);
 }
 
+/** The date of the Monday that begins an instant's week. */
+export function mondayAt(zone: SchoolZone, instant: string): string {
+  const day = new Date(Date.parse(instant) + zone.utcOffsetMinutes * MINUTE_MS);
+  return new Date(day.getTime() - ((day.getUTCDay() + 6) % 7) * DAY_MS).toISOString().slice(0, 10);
+}
+
 export function mondayOf(date: string): string {
-  return shiftDate(date, -((new Date(date).getUTCDay() + 6) % 7));
+  return mondayAt({ utcOffsetMinutes: 0 }, date);
 }
 
 /** The first instant after a date: the exclusive end of a `to` filter. */

@@ -66,11 +66,11 @@ export function moveBookmark(table: JuzTable, before: Bookmark, recitation: Reci
   const previous = before.last[type];
   if (previous && previous.recordedAt > recordedAt) return { ...before, memorised };
   const heading = headingOf(table, before.memorised, previous, recitation);
-  return {
-    memorised,
-    last: { ...before.last, [type]: { ...passageOf(recitation), grade, recordedAt, heading } },
-    reached: earns && type === 'ghaib' ? closingOf(recitation) : before.reached,
-  };
+  // A spread followed by more fields is several times slower, and a void runs this for years of deposits.
+  const last = { ...before.last };
+  last[type] = Object.assign(passageOf(recitation), { grade, recordedAt, heading });
+  const reached = earns && type === 'ghaib' ? closingOf(recitation) : before.reached;
+  return { memorised, last, reached };
 }
 
 export function currentJuzOf(table: JuzTable, bookmark: Bookmark, startingJuz: number): number {

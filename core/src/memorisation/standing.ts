@@ -1,5 +1,5 @@
 import { gapsWithin, juzSpan, juzTouchedBy, sizeOf, unite, type JuzTable } from '../quran';
-import { dateAt, mondayOf, type SchoolZone } from '../time';
+import { mondayAt, type SchoolZone } from '../time';
 import { moveBookmark, type Bookmark, type Recitation } from './bookmark';
 
 export const WEEKS_CHARTED = 12;
@@ -30,6 +30,13 @@ function sortKeyOf({ recordedAt, id }: Recitation): string {
   return `${recordedAt} ${id}`;
 }
 
+/** The order of `sortKeyOf`, without building two keys for each comparison. */
+function isHeardBefore(left: Recitation, right: Recitation): boolean {
+  return left.recordedAt === right.recordedAt
+    ? left.id < right.id
+    : left.recordedAt < right.recordedAt;
+}
+
 /** False for a recitation that arrives late, which needs the history folded again. */
 export function followsOn(standing: Standing, recitation: Recitation): boolean {
   return sortKeyOf(recitation) > standing.foldedTo;
@@ -51,7 +58,7 @@ export function foldRecitation(
   const after: Standing = { ...before, bookmark, foldedTo: sortKeyOf(recitation) };
   const gained = sizeOf(bookmark.memorised) - sizeOf(before.bookmark.memorised);
   const revises = (type === 'murojaah' || type === 'tasmi') && grade !== 'D';
-  if (gained > 0) after.weeks = withGain(before.weeks, mondayOf(dateAt(basis, recordedAt)), gained);
+  if (gained > 0) after.weeks = withGain(before.weeks, mondayAt(basis, recordedAt), gained);
   if (gained === 0 && !revises) return after;
   for (const juz of juzTouchedBy(basis.juzTable, recitation)) {
     if (revises) after.revisedAt = { ...after.revisedAt, [juz]: recordedAt };
@@ -79,6 +86,6 @@ export function standingFrom(
     foldedTo: '',
   };
   return [...recitations]
-    .sort((left, right) => (sortKeyOf(left) < sortKeyOf(right) ? -1 : 1))
+    .sort((left, right) => (isHeardBefore(left, right) ? -1 : 1))
     .reduce((standing, recitation) => foldRecitation(basis, standing, recitation), start);
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   ayahAt,
   JUZ_NUMBERS,
+  juzAt,
   juzSpan,
   ordinalOf,
   SURAHS,
@@ -26,8 +27,8 @@ export function lastSurahOf(passage: Passage): number {
 
 /** Just the passage of a larger record, without an `endSurah` that adds nothing. */
 export function passageOf({ surah, ayahStart, ayahEnd, endSurah }: Passage): Passage {
-  const within = { surah, ayahStart, ayahEnd };
-  return endSurah && endSurah !== surah ? { ...within, endSurah } : within;
+  if (!endSurah || endSurah === surah) return { surah, ayahStart, ayahEnd };
+  return { surah, ayahStart, ayahEnd, endSurah };
 }
 
 export function openingOf(passage: Passage): number {
@@ -75,7 +76,11 @@ export function wholeJuz(table: JuzTable, juz: number): Passage {
 
 export function juzTouchedBy(table: JuzTable, passage: Passage): number[] {
   const spans = spansOf(passage);
-  return JUZ_NUMBERS.filter((juz) => countWithin(spans, juzSpan(table, juz)) > 0);
+  const between = JUZ_NUMBERS.slice(
+    juzAt(table, spans[0]![0]) - 1,
+    juzAt(table, spans[spans.length - 1]![1]),
+  );
+  return between.filter((juz) => countWithin(spans, juzSpan(table, juz)) > 0);
 }
 
 export function describePassage(passage: Passage): string {
