@@ -260,3 +260,13 @@ test('every text column is either erased or known to be impersonal', async () =>
   );
   expect(unclassified, 'add each to BLANKS in personalText.ts, or to IMPERSONAL').toEqual([]);
 });
+
+test('reading goes on while a rewrite holds the writes, on a session due for renewal too', async () => {
+  const { admin, services, setNow } = await startSchool();
+  setNow(Date.now() + 2 * 24 * 3_600_000);
+  const { status } = await services.store.alone(() => admin.get('/students'));
+  expect(status).toBe(200);
+  const expiry = () => services.store.db.selectFrom('authSessions').select('expiresAt').execute();
+  const renewed = new Date(Date.parse(services.clock()) + 60 * 24 * 3_600_000).toISOString();
+  await expect.poll(expiry, { timeout: 20_000 }).toEqual([{ expiresAt: renewed }]);
+});

@@ -7,10 +7,10 @@ import type { Job } from './schedule';
 
 const QUIET_HOUR = 'T01:';
 
-export async function clearReviewedProofs({ store }: Services): Promise<void> {
+export async function clearReviewedProofs({ store, isDemo }: Services): Promise<void> {
   if ((await erasableImages(store.db)).length === 0) return;
   await store.write(clearErasableImages);
-  await emptyWriteAheadLog(store);
+  if (!isDemo) await emptyWriteAheadLog(store);
 }
 
 /** Repeats a scrub that a crash or a busy file cut short, and at night takes on the long tables. */

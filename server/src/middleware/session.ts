@@ -29,8 +29,8 @@ export async function identify(
     throw new Refusal('password_change_required');
   }
   if (Date.parse(session.expiresAt) - Date.parse(now) < SESSION_IDLE_MS - DAY_MS) {
-    // Reading must go on while the disk is full; the next request tries again.
-    await store.write((tx) => prolongSession(tx, tokenHash, now)).catch(() => {});
+    // Reading must go on while writes wait or the disk is full; the next request tries again.
+    void store.write((tx) => prolongSession(tx, tokenHash, now)).catch(() => {});
   }
   const studentIds = session.role === 'student' ? rows.flatMap((row) => row.studentId ?? []) : null;
   return {
