@@ -1,4 +1,3 @@
-import compression from 'compression';
 import cors from 'cors';
 import express, { type ErrorRequestHandler, type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
@@ -35,7 +34,6 @@ export function createApp(services: Services, before?: RequestHandler): Express 
   app.use(helmet({ contentSecurityPolicy: { directives: CONTENT_POLICY } }));
   // Sessions travel in a header, never a cookie, so another origin has nothing to ride on.
   app.use(cors({ exposedHeaders: ['ETag', 'Content-Disposition'], maxAge: 86_400 }));
-  app.use(compression());
   const { proxies } = services.settings;
   if (proxies) app.set('trust proxy', proxies).use(httpsOnly);
   if (before) app.use(before);

@@ -22,7 +22,7 @@ export async function listen(
   { before, jobs = JOBS }: { before?: RequestHandler; jobs?: Job[] } = {},
 ): Promise<Running> {
   const { settings } = services;
-  const server = createListener(settings).on('request', createApp(services, before));
+  const server = createListener(settings, createApp(services, before));
   server.keepAliveTimeout = KEEP_ALIVE_MS;
   const drain = drainable(server);
   await once(server.listen(settings.port, settings.host), 'listening');

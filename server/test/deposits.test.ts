@@ -243,3 +243,14 @@ test('a student’s screen follows a rename of the teacher, with or without comp
   expect(plain.headers.get('content-encoding')).toBeNull();
   expect(plain.body).toEqual(await progress());
 });
+
+test('a list is gzipped for whoever accepts that', async () => {
+  const { record, admin } = await startClass();
+  for (let times = 0; times < 5; times++) await record(AN_NABA);
+  const [gzipped, plain] = await Promise.all(
+    ['gzip', 'identity'].map((coding) => admin.get('/deposits', { 'accept-encoding': coding })),
+  );
+  expect(gzipped.headers.get('content-encoding')).toBe('gzip');
+  expect(plain.headers.get('content-encoding')).toBeNull();
+  expect(gzipped.body).toEqual(plain.body);
+});

@@ -21,11 +21,9 @@ export class Rendered<Value> {
   ) {}
 }
 
-function compress(json: string): Buffer {
-  // Small tables, since setting them up costs more than compressing one reply.
-  const gzipped = gzipSync(json, { level: 1, windowBits: 12, memLevel: 5 });
-  // Copied, since zlib's result holds on to a 16 KB block.
-  return Buffer.from(new Uint8Array(gzipped).buffer);
+/** In one call with small tables: a stream, or larger tables, cost more to set up than a reply to compress. */
+export function compress(json: string): Buffer {
+  return gzipSync(json, { level: 3, windowBits: 13, memLevel: 6, chunkSize: 4096 });
 }
 
 /**
@@ -42,7 +40,9 @@ export function replyCache<Value>(): (
     const known = entries.get(key);
     if (known?.version === version) return known.reply;
     const json = JSON.stringify(await build());
-    const reply = new Rendered<Value>(etagOf(json), compress(json));
+    // Copied, since zlib's result holds on to a larger block.
+    const gzipped = Buffer.from(new Uint8Array(compress(json)).buffer);
+    const reply = new Rendered<Value>(etagOf(json), gzipped);
     entries.delete(key);
     entries.set(key, { version, reply });
     if (entries.size > MAX_ENTRIES) entries.delete(entries.keys().next().value!);

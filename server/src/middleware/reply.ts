@@ -2,7 +2,10 @@ import { gunzipSync } from 'node:zlib';
 import type { Endpoint } from '@pondok/core';
 import type { Request, Response } from 'express';
 import { Download, Repeated } from '../lib/call';
-import { etagOf, Rendered } from '../lib/replyCache';
+import { compress, etagOf, Rendered } from '../lib/replyCache';
+
+/** Below this many characters a reply fits one packet as it is. */
+const WORTH_COMPRESSING = 1024;
 
 export function sendJson(response: Response, status: number, json: string | Buffer): void {
   response.statusCode = status;
@@ -18,16 +21,21 @@ function answeredUnchanged(request: Request, response: Response, etag: string): 
   return true;
 }
 
+/** Says so in the headers where the reply is to be gzipped. */
+function agreeOnGzip(request: Request, response: Response): boolean {
+  response.setHeader('Vary', 'Accept-Encoding');
+  if (!request.acceptsEncodings('gzip')) return false;
+  response.setHeader('Content-Encoding', 'gzip');
+  return true;
+}
+
 function sendRendered(
   request: Request,
   response: Response,
   { etag, gzipped, json }: Rendered<unknown>,
 ): void {
   if (answeredUnchanged(request, response, etag)) return;
-  if (!request.acceptsEncodings('gzip'))
-    return sendJson(response, 200, json ?? gunzipSync(gzipped));
-  response.setHeader('Content-Encoding', 'gzip');
-  sendJson(response, 200, gzipped);
+  sendJson(response, 200, agreeOnGzip(request, response) ? gzipped : (json ?? gunzipSync(gzipped)));
 }
 
 export function sendAnswer(
@@ -43,9 +51,10 @@ export function sendAnswer(
     if (answer.options.name) response.attachment(answer.options.name);
     return void response.type(answer.options.type ?? target.download!).end(answer.bytes);
   }
-  if (answer instanceof Repeated) return sendJson(response, 200, JSON.stringify(answer.value));
   if (answer instanceof Rendered) return sendRendered(request, response, answer);
-  const json = JSON.stringify(answer);
+  const isRepeated = answer instanceof Repeated;
+  const json = JSON.stringify(isRepeated ? answer.value : answer);
   if (target.method === 'GET' && answeredUnchanged(request, response, etagOf(json))) return;
-  sendJson(response, target.creates ? 201 : 200, json);
+  const isGzipped = json.length >= WORTH_COMPRESSING && agreeOnGzip(request, response);
+  sendJson(response, target.creates && !isRepeated ? 201 : 200, isGzipped ? compress(json) : json);
 }
