@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { billDetailSchema } from '@pondok/core';
 import { expect, test } from 'vitest';
 import { startBilling, TODAY, TUITION } from './support/billing';
-import { ok } from './support/school';
+import { ok, startSchool } from './support/school';
 
 test('a bill takes the month of its due date, tells the family, and is stored once', async () => {
   const { admin, student, parent, inboxOf, homeCard } = await startBilling();
@@ -191,4 +191,17 @@ test('a family reaches only its own money, and a leader reads all and writes non
       ]);
     }
   }
+});
+
+test('a name that hundreds share finds their bills and no others', async () => {
+  const { admin, addStudent } = await startSchool();
+  await Promise.all(
+    Array.from({ length: 210 }, (_, index) => addStudent({ fullName: `Ahmad ${index}` })),
+  );
+  await addStudent({ fullName: 'Zaid' });
+  await addStudent({ fullName: 'Ahmad Lain', classGroup: '9C' });
+  const run = { category: 'other', title: 'Kitab', amount: 1000, dueDate: '2027-01-10' };
+  await ok(admin.post('/bill-runs', run));
+  expect(await admin.all('/bills?q=ahmad')).toHaveLength(211);
+  expect(await admin.all('/bills?q=ahmad&classGroup=7A&month=2027-01')).toHaveLength(210);
 });

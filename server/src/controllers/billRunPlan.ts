@@ -7,6 +7,7 @@ import {
   type BillTerms,
 } from '@pondok/core';
 import { matching } from '../models/filters';
+import { inClass } from '../models/finance';
 import type { Db } from '../models/store';
 
 export type RunOrder = BillTerms & { studentId: string | null; classGroup: string | null };
@@ -24,6 +25,7 @@ async function studentsAlreadyBilled(db: Db, order: RunOrder): Promise<Set<strin
     .where('month', '=', order.month)
     .where('voidedAt', 'is', null)
     .where(matching(['studentId', '=', order.studentId ?? undefined]))
+    .where(inClass(order.classGroup ?? undefined))
     .$if(isTuition, (query) => query.where('category', '=', 'tuition'))
     .execute();
   const titles = [...new Set(bills.map(({ title }) => title))];

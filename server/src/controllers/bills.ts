@@ -7,7 +7,6 @@ import {
   type api,
   type BillDetail,
 } from '@pondok/core';
-import type { Expression, SqlBool } from 'kysely';
 import { Repeated, type Answer, type Call, type SignedInContext } from '../lib/call';
 import { newId } from '../lib/ids';
 import { found, Refusal } from '../lib/refusal';
@@ -23,10 +22,11 @@ import {
   toBill,
   voidedColumns,
 } from '../models/bills';
-import { containsWords, matching, visibleTo } from '../models/filters';
+import { indexedIf, matching } from '../models/filters';
 import { mapPage, readPage } from '../models/paging';
 import { isRepeat } from '../models/repeats';
 import type { Db, Tx } from '../models/store';
+import { studentScope } from '../models/studentScope';
 import { lockStudent, requireActive } from '../models/students';
 import type { BillRow } from '../models/tables/bills';
 
@@ -122,21 +122,6 @@ export function getBill(call: Call<typeof api.getBill>): Answer<typeof api.getBi
   return detailOf(call.store.db, call, call.params.id);
 }
 
-const FEW_STUDENTS = 100;
-
-/** A rare name is found from the students' side; a common one soon fills a page from the bills'. */
-async function ofStudentsNamed(db: Db, typed: string): Promise<Expression<SqlBool>> {
-  const isNamed = containsWords('searchText', typed);
-  const students = await db
-    .selectFrom('students')
-    .select('id')
-    .where(isNamed)
-    .limit(FEW_STUDENTS)
-    .execute();
-  if (students.length === FEW_STUDENTS) return isNamed;
-  return visibleTo({ studentIds: students.map(({ id }) => id) }, 'studentId');
-}
-
 export async function listBills({
   store,
   actor,
@@ -145,10 +130,10 @@ export async function listBills({
   now,
 }: Call<typeof api.listBills>): Answer<typeof api.listBills> {
   const today = dateAt(school, now);
+  const students = await studentScope(store.db, actor, 'bills.studentId', query);
   let bills = selectBills(store.db)
-    .where(visibleTo(actor, 'studentId', query.studentId))
-    .where(matching(['month', '=', query.month], ['classGroup', '=', query.classGroup]));
-  if (query.q) bills = bills.where(await ofStudentsNamed(store.db, query.q));
+    .where(students.condition)
+    .where(matching([indexedIf(!students.isFew, 'month'), '=', query.month]));
   if (query.status) bills = bills.where(hasStatus(query.status, today));
   if (query.open !== undefined) bills = bills.where(query.open ? IS_OWED : IS_SETTLED);
   const direction = query.open || query.status === 'pending' ? 'asc' : 'desc';

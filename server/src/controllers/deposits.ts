@@ -10,16 +10,22 @@ import {
   type Deposit,
   type NewDeposit,
 } from '@pondok/core';
-import { sql } from 'kysely';
 import { Repeated, type Answer, type Call, type SignedInContext } from '../lib/call';
 import { newId } from '../lib/ids';
 import { Refusal } from '../lib/refusal';
-import { insertDeposit, readDeposit, selectDeposits, type NewDepositRow } from '../models/deposits';
-import { matching, visibleTo } from '../models/filters';
+import {
+  insertDeposit,
+  ofKind,
+  readDeposit,
+  selectDeposits,
+  type NewDepositRow,
+} from '../models/deposits';
+import { matching } from '../models/filters';
 import { readPage } from '../models/paging';
 import { isRepeat } from '../models/repeats';
 import type { Tx } from '../models/store';
 import { lockStudent, requireActive } from '../models/students';
+import { studentScope } from '../models/studentScope';
 import { settleStanding } from './standings';
 
 type Context = SignedInContext & { now: string };
@@ -122,20 +128,16 @@ export function getDeposit({
   return readDeposit(store.db, params.id);
 }
 
-export function listDeposits({
+export async function listDeposits({
   store,
   actor,
   school,
   query,
 }: Call<typeof api.listDeposits>): Answer<typeof api.listDeposits> {
-  // An expression keeps SQLite off a filter's index wherever a narrower one applies.
-  const isOfStudent = Boolean(query.studentId ?? actor.studentIds);
-  const juz = isOfStudent ? sql`juz + 0` : sql`juz`;
-  const type = isOfStudent || query.juz ? sql`type || ''` : sql`type`;
+  const { condition, isFew } = await studentScope(store.db, actor, 'studentId', query);
   const deposits = selectDeposits(store.db)
-    .$if(query.juz !== undefined, (all) => all.where(juz, '=', query.juz))
-    .$if(query.type !== undefined, (all) => all.where(type, '=', query.type))
-    .where(visibleTo(actor, 'studentId', query.studentId))
+    .where(condition)
+    .where(ofKind(query, !isFew))
     .where(
       matching(
         ['recordedAt', '>=', query.from && instantOf(school, query.from)],

@@ -2,11 +2,12 @@ import type { api, PaymentStatus } from '@pondok/core';
 import type { Actor, Answer, Call } from '../lib/call';
 import { found, Refusal } from '../lib/refusal';
 import { lockBills, settleBills } from '../models/bills';
-import { matching, visibleTo } from '../models/filters';
+import { indexedIf, matching } from '../models/filters';
 import { notify } from '../models/notifications';
 import { readPage } from '../models/paging';
 import { nextReceiptNumber, readPayment, selectPayments } from '../models/payments';
 import type { Tx } from '../models/store';
+import { studentScope } from '../models/studentScope';
 import type { PaymentRow } from '../models/tables/bills';
 import { countWaitingTransfers, IS_FIRST_PART, readTransfers } from '../models/transfers';
 
@@ -133,18 +134,19 @@ function directionFor(status: PaymentStatus | undefined): 'asc' | 'desc' {
   return status === 'pending' ? 'asc' : 'desc';
 }
 
-export function listPayments({
+export async function listPayments({
   store,
   actor,
   query,
 }: Call<typeof api.listPayments>): Answer<typeof api.listPayments> {
+  const { condition, isFew } = await studentScope(store.db, actor, 'payments.studentId', query);
   const payments = selectPayments(store.db)
-    .where(visibleTo(actor, 'payments.studentId', query.studentId))
+    .where(condition)
     .where(
       matching(
-        ['status', '=', query.status],
-        ['transferDate', '>=', query.from],
-        ['transferDate', '<=', query.to],
+        [indexedIf(!isFew, 'status'), '=', query.status],
+        [indexedIf(!isFew, 'transferDate'), '>=', query.from],
+        [indexedIf(!isFew, 'transferDate'), '<=', query.to],
       ),
     );
   return readPage(

@@ -18,15 +18,26 @@ export function visibleTo(
   return ids.length ? sql<SqlBool>`${sql.ref(column)} in (${sql.join(ids)})` : sql`1 = 0`;
 }
 
+type Column = string | Expression<unknown>;
+
+/**
+ * A text column that SQLite looks up by its own index only when it `leads`. SQLite has no statistics
+ * to tell which of two filters is the narrower, and may read the whole school for one student.
+ */
+export function indexedIf(leads: boolean, column: string): Column {
+  return leads ? column : sql`${sql.ref(column)} || ''`;
+}
+
 /** Each filter that was given, as `[column, operator, value]`. */
 export function matching(
-  ...filters: [string, '=' | '<' | '<=' | '>' | '>=', string | number | boolean | undefined][]
+  ...filters: [Column, '=' | '<' | '<=' | '>' | '>=', string | number | boolean | undefined][]
 ): Expression<SqlBool> {
   return allOf(
     filters.flatMap(([column, operator, value]) => {
       if (value === undefined) return [];
       const stored = typeof value === 'boolean' ? Number(value) : value;
-      return sql<SqlBool>`${sql.ref(column)} ${sql.raw(operator)} ${stored}`;
+      const left = typeof column === 'string' ? sql.ref(column) : column;
+      return sql<SqlBool>`${left} ${sql.raw(operator)} ${stored}`;
     }),
   );
 }

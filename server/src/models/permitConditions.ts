@@ -9,6 +9,7 @@ function statusIn(statuses: readonly PermitStatus[]): Expression<SqlBool> {
 export const isOpen = statusIn(OPEN_PERMIT_STATUSES);
 export const isRunning = statusIn(RUNNING_PERMIT_STATUSES);
 export const isPending = sql<SqlBool>`permits.status = 'pending'`;
+export const hasContact = sql<SqlBool>`permits."collectorPhone" <> ''`;
 // As a negation it tempts no index on status, which would beat the student's own.
 export const wasGranted = sql<SqlBool>`not ${statusIn(['pending', 'rejected', 'cancelled'])}`;
 

@@ -9,33 +9,16 @@ import {
 } from '@pondok/core';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Actor } from '../lib/call';
-import { containsWords, matching, visibleTo } from './filters';
+import { indexedIf, matching } from './filters';
 import { readPage, type PageOrder, type PageRequest } from './paging';
 import { isPending, isRunning, lastsUntil } from './permitConditions';
 import { readPermits } from './permits';
 import type { Db } from './store';
+import { studentScope, type StudentFilters } from './studentScope';
 
-const FEW_STUDENTS = 200;
 const HISTORY: PageOrder = { by: ['startAt', 'id'], direction: 'desc' };
 const QUEUE: PageOrder = { by: ['requestedAt', 'id'], direction: 'asc' };
 const BOARD: PageOrder = { by: ['expectedReturnAt', 'id'], direction: 'asc' };
-
-type StudentFilters = Pick<PermitFilters, 'q' | 'classGroup'>;
-
-/** A few students' permits are fetched and sorted; for many it is quicker to walk them in order. */
-async function ofStudents(db: Db, { q, classGroup }: StudentFilters): Promise<Expression<SqlBool>> {
-  if (!q && !classGroup) return matching();
-  const students = db
-    .selectFrom('students')
-    .select('students.id')
-    .where(matching(['classGroup', '=', classGroup]))
-    .where(containsWords('searchText', q));
-  const some = await students.limit(FEW_STUDENTS + 1).execute();
-  if (some.length > FEW_STUDENTS) {
-    return sql`exists ${students.where(sql<SqlBool>`students.id = permits."studentId"`)}`;
-  }
-  return visibleTo({ studentIds: some.map(({ id }) => id) }, 'studentId');
-}
 
 // The expression of the index permits_by_months_spanned.
 const MONTHS_SPANNED = sql<number | null>`
@@ -73,13 +56,21 @@ export async function searchPermits(
 ): Promise<Page<Permit>> {
   const { status, type, from, to } = filters;
   const isQueue = status === 'pending';
+  const students = await studentScope(db, actor, 'permits.studentId', filters);
+  // Nearly every permit ends as returned, so any type narrows more than that status does.
+  const typeLeads = !students.isFew && type !== undefined && (!status || status === 'returned');
+  const statusLeads = !students.isFew && !typeLeads;
   const keys = db
     .selectFrom('permits')
     .select(['id', isQueue ? 'requestedAt' : 'startAt'])
-    .where(visibleTo(actor, 'studentId', filters.studentId))
-    .where(await ofStudents(db, filters))
-    .where(isQueue ? isPending : matching(['status', '=', status]))
-    .where(matching(['type', '=', type], ['startAt', '<', to && instantAfter(school, to)]))
+    .where(students.condition)
+    .where(
+      isQueue && statusLeads
+        ? isPending
+        : matching([indexedIf(statusLeads, 'status'), '=', status]),
+    )
+    .where(matching([indexedIf(typeLeads, 'type'), '=', type]))
+    .where(matching(['startAt', '<', to && instantAfter(school, to)]))
     .where(from ? await stillRunningAt(db, instantOf(school, from)) : matching());
   return named(db, await readPage(keys, isQueue ? QUEUE : HISTORY, filters));
 }
@@ -90,11 +81,12 @@ export async function searchAway(
   now: string,
   filters: StudentFilters & PageRequest,
 ): Promise<Page<Permit>> {
+  const students = await studentScope(db, { studentIds: null }, 'permits.studentId', filters);
   const keys = db
     .selectFrom('permits')
     .select(['id', 'expectedReturnAt'])
     .where(isRunning)
     .where('startAt', '<=', now)
-    .where(await ofStudents(db, filters));
+    .where(students.condition);
   return named(db, await readPage(keys, BOARD, filters));
 }

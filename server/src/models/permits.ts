@@ -7,7 +7,7 @@ import {
 } from '@pondok/core';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { found } from '../lib/refusal';
-import { isOpen, wasGranted } from './permitConditions';
+import { hasContact, isOpen, wasGranted } from './permitConditions';
 import type { Db } from './store';
 import type { Tables } from './tables';
 import { nameOfUser } from './userNames';
@@ -79,7 +79,7 @@ export async function contactsOf(
         .select('permits.id')
         .whereRef('permits.studentId', '=', 'students.id')
         .where(wasGranted)
-        .where('collectorPhone', '<>', '')
+        .where(hasContact)
         .orderBy('startAt', 'desc')
         .limit(1)
         .as('id'),

@@ -7,6 +7,7 @@ import { operations } from './operations';
 import { permits } from './permits';
 import { pocket } from './pocket';
 import { safekeeping } from './safekeeping';
+import { studentIndexes } from './studentIndexes';
 
 /** Applied in the order of their names. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -18,4 +19,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '006-diniyah': diniyah,
   '007-safekeeping': safekeeping,
   '008-operations': operations,
+  '009-student-indexes': studentIndexes,
 };
