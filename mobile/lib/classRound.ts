@@ -1,5 +1,6 @@
 import {
   dateAt,
+  instantOf,
   juzFill,
   juzTouchedBy,
   lastRecitedAtOf,
@@ -29,6 +30,8 @@ export interface Round {
   current: RosterEntry | undefined;
   type: DepositType;
   lastSaved: Saved | undefined;
+  /** Only ever goes up, so it tells one turn from the next. */
+  saves: number;
   hasRecited: (student: RosterEntry) => boolean;
   isAway: (student: RosterEntry) => boolean;
   setType: (type: DepositType) => void;
@@ -41,7 +44,7 @@ export interface Round {
 /** Whose turn it is in a class, and what was saved last. */
 export function useClassRound(classGroup: string): Round {
   const school = useSchool();
-  const today = dateAt(school, useNow());
+  const midnight = instantOf(school, dateAt(school, useNow()));
   const roster = useClassRoster(classGroup) ?? [];
   const away = useAwayStudents(classGroup);
   const [type, setType] = useState<DepositType>('ghaib');
@@ -49,9 +52,9 @@ export function useClassRound(classGroup: string): Round {
   // The round opens before the permits arrive, so its own first pick gives way if they are away.
   const [proposedId, setProposedId] = useState<string>();
   const [lastSaved, setLastSaved] = useState<Saved>();
+  const [saves, setSaves] = useState(0);
 
-  const isToday = (instant: string | null | undefined): boolean =>
-    Boolean(instant) && dateAt(school, instant!) >= today;
+  const isToday = (instant: string | null | undefined): boolean => (instant ?? '') >= midnight;
   const hasRecited = ({ bookmark }: RosterEntry): boolean => isToday(lastRecitedAtOf(bookmark));
   const isAway = ({ id }: RosterEntry): boolean => away.has(id);
 
@@ -93,6 +96,7 @@ export function useClassRound(classGroup: string): Round {
     current,
     type,
     lastSaved,
+    saves,
     hasRecited,
     isAway,
     setType,
@@ -101,12 +105,14 @@ export function useClassRound(classGroup: string): Round {
       setProposedId(undefined);
     },
     skip: () => setCurrentId(nextAfter(current)?.id),
-    async save(deposit) {
+    save(deposit) {
       const student = current!;
-      await enqueueDeposit(deposit, student.fullName);
-      buzzSuccess();
-      setLastSaved({ student, deposit, completedJuz: juzCompletedBy(student.bookmark, deposit) });
-      setCurrentId(nextAfter(student)?.id);
+      return enqueueDeposit(deposit, student.fullName, () => {
+        buzzSuccess();
+        setSaves((count) => count + 1);
+        setLastSaved({ student, deposit, completedJuz: juzCompletedBy(student.bookmark, deposit) });
+        setCurrentId(nextAfter(student)?.id);
+      });
     },
     async undo() {
       const { student, deposit } = lastSaved!;

@@ -55,10 +55,14 @@ export function entryFor(depositId: string | undefined): QueueEntry | undefined 
 // Changes take turns, so that an undo and a reply arriving together each see the other's result.
 let lastChange: Promise<unknown> = Promise.resolve();
 
-/** Replaces, adds or (given undefined) removes an entry: on the device first, then on the screen. */
+/**
+ * Replaces, adds or (given undefined) removes an entry: on the device first, then on the screen.
+ * What `onShown` changes is drawn in the same pass.
+ */
 export function changeEntry(
   depositId: string,
   change: (entry: QueueEntry | undefined) => QueueEntry | undefined,
+  onShown?: () => void,
 ): Promise<QueueEntry | undefined> {
   const turn = lastChange.then(async () => {
     const before = entryFor(depositId);
@@ -70,6 +74,7 @@ export function changeEntry(
       ...entries.filter(({ deposit }) => deposit.id !== depositId),
       ...(after ? [after] : []),
     ]);
+    onShown?.();
     return after;
   });
   lastChange = turn.catch(() => {});
@@ -91,8 +96,12 @@ function newEntry(
   };
 }
 
-export async function enqueueDeposit(deposit: HeardDeposit, studentName: string): Promise<void> {
-  await changeEntry(deposit.id, () => newEntry(deposit, studentName, 'new'));
+export async function enqueueDeposit(
+  deposit: HeardDeposit,
+  studentName: string,
+  onShown?: () => void,
+): Promise<void> {
+  await changeEntry(deposit.id, () => newEntry(deposit, studentName, 'new'), onShown);
 }
 
 /** Drops a deposit that never left the phone; behind any other it queues a void. */

@@ -72,7 +72,7 @@ function RoundOfClass({
   const { current: student, type, roster } = round;
   const scroll = useRef<ScrollView>(null);
   // What was set for one student and type never carries over to the next.
-  const turnKey = `${student?.id} ${type} ${round.lastSaved?.deposit.id}`;
+  const turnKey = `${student?.id} ${type} ${round.saves}`;
   const [edits, setEdits] = useState<Partial<Turn> & { key?: string }>({});
   const edited = edits.key === turnKey ? edits : {};
   const suggested = student && suggestPassage(juzTable, student.bookmark, student.currentJuz, type);
@@ -83,13 +83,12 @@ function RoundOfClass({
     turn,
     onChange: (changes: Partial<Turn>) => setEdits({ ...turn, ...changes, key: turnKey }),
   };
-  useTitle(
-    t('round.tally', {
-      classGroup,
-      done: roster.filter(round.hasRecited).length,
-      total: roster.length,
-    }),
-  );
+  const tally = t('round.tally', {
+    done: roster.filter(round.hasRecited).length,
+    total: roster.length,
+  });
+  // The header cuts off the end of a long title, and the tally matters more than the class.
+  useTitle(classGroup.length > 6 ? `${tally} · ${classGroup}` : `${classGroup} · ${tally}`);
 
   const changeClass = { label: t('round.changeClass'), onPress: onChangeClass };
 
@@ -104,7 +103,6 @@ function RoundOfClass({
     });
     if (!checked.ok) throw new ApiError(422, Object.values(checked.fields)[0]!);
     await round.save({ ...checked.value, ...heard });
-    setEdits({});
   }
 
   return (

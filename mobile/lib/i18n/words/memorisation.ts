@@ -93,10 +93,7 @@ export const memorisationWords = {
   'round.title': ['Class round', 'Setoran kelas'],
   'round.start': ['Start class round', 'Mulai setoran kelas'],
   'round.chooseClass': ['Which class?', 'Kelas mana?'],
-  'round.tally': [
-    '{{classGroup}} · {{done}} of {{total}} today',
-    '{{classGroup}} · {{done}} dari {{total}} hari ini',
-  ],
+  'round.tally': ['{{done}} of {{total}} today', '{{done}} dari {{total}} hari ini'],
   'round.changeClass': ['Change class', 'Ganti kelas'],
   'round.last': ['Last: {{passage}} · {{grade}}', 'Terakhir: {{passage}} · {{grade}}'],
   'round.first': ['No deposit of this type yet', 'Belum ada setoran jenis ini'],
