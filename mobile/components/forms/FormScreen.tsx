@@ -1,12 +1,15 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
 import type { Form } from '../../lib/forms';
 import { useT } from '../../lib/i18n';
 import { ask } from '../../lib/store/overlays';
+import { SPACE } from '../../lib/theme';
 import { Screen } from '../layout/Screen';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { FaultyFields, useRevealErrors } from './revealErrors';
 
 interface SubmitProps<Values extends FieldValues> {
   form: Form<Values>;
@@ -57,5 +60,12 @@ export function FormScreen<Values extends FieldValues>({
 }: SubmitProps<Values> & { children: ReactNode }): ReactElement {
   const { dirtyFields } = useFormState({ control: submit.form.control });
   useLeaveGuard(Object.keys(dirtyFields).length > 0, submit.form.isSaving);
-  return <Screen footer={<Submit {...submit} />}>{children}</Screen>;
+  const { faulty, scroll, content } = useRevealErrors(submit.form.failure);
+  return (
+    <Screen scrollRef={scroll} footer={<Submit {...submit} />}>
+      <View ref={content} collapsable={false} style={{ gap: SPACE.between }}>
+        <FaultyFields value={faulty}>{children}</FaultyFields>
+      </View>
+    </Screen>
+  );
 }

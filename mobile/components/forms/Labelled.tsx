@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Column } from '../ui/Stack';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../ui/Text';
+import { useFaultyField } from './revealErrors';
 
 interface Props {
   label: string;
@@ -11,7 +12,7 @@ interface Props {
 
 export function Labelled({ label, hint, error, children }: Props): ReactElement {
   return (
-    <Column gap={4}>
+    <View ref={useFaultyField(Boolean(error))} style={styles.field}>
       <Text variant="strong">{label}</Text>
       {children}
       {error ? (
@@ -25,6 +26,8 @@ export function Labelled({ label, hint, error, children }: Props): ReactElement 
           </Text>
         )
       )}
-    </Column>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: 4 } });
