@@ -4,6 +4,7 @@ import IconUserQuestion from '@tabler/icons-react-native/IconUserQuestion';
 import { useT } from '../../lib/i18n';
 import { useUser } from '../../lib/store/account';
 import { usePreferences } from '../../lib/store/preferences';
+import { useIsCramped } from '../../lib/theme';
 import { Screen } from '../layout/Screen';
 import { Chips } from '../ui/Chips';
 import { Empty } from '../ui/States';
@@ -22,11 +23,15 @@ export function ChildSwitcher(): ReactElement | null {
   const { students } = useUser();
   const value = useSubjectId();
   const isFixed = 'studentId' in (useRoute().params ?? {});
+  // Siblings' names often start alike, so one cut short would not tell them apart.
+  const longestInHalf = useIsCramped() ? 16 : 26;
   if (students.length < 2 || isFixed) return null;
   return (
     <Chips
       label={t('student')}
-      fill={students.length === 2}
+      fill={
+        students.length === 2 && students.every(({ fullName }) => fullName.length <= longestInHalf)
+      }
       options={students.map(({ id, fullName }) => ({ value: id, label: fullName }))}
       value={value}
       onChange={(childId) => usePreferences.setState({ childId })}

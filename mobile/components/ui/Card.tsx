@@ -7,12 +7,10 @@ import { Row } from './Stack';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
-const SHORT_TITLE = 16;
-
 interface Props {
   title?: string;
   icon?: Icon;
-  /** Beside the title, such as a pill. */
+  /** Beside the title, or under one that needs the room; such as a pill. */
   aside?: ReactNode;
   /** Makes the whole card a button, so it should hold no other. */
   onPress?: () => void;
@@ -22,26 +20,27 @@ interface Props {
 export function Card({ title, icon: Icon, aside, onPress, children }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const isAsideBeneath = useIsCramped() && (title?.length ?? 0) > SHORT_TITLE;
   const Frame = onPress ? Touch : View;
   return (
     <Frame style={styles.card} {...(onPress && { onPress })}>
       {title !== undefined && (
         <Row style={styles.heading}>
-          {Icon && <Icon size={20} color={colors.goldFill} />}
-          <Text
-            variant="title"
-            tone="green"
-            role={onPress ? undefined : 'heading'}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-          {!isAsideBeneath && aside}
+          <Row grow wrap spread gap={6}>
+            <Row style={styles.title}>
+              {Icon && (
+                <View>
+                  <Icon size={20} color={colors.goldFill} />
+                </View>
+              )}
+              <Text variant="title" tone="green" role={onPress ? undefined : 'heading'}>
+                {title}
+              </Text>
+            </Row>
+            {aside}
+          </Row>
           {onPress && <IconChevronRight size={20} color={colors.muted} />}
         </Row>
       )}
-      {isAsideBeneath && aside && <Row>{aside}</Row>}
       {children}
     </Frame>
   );
@@ -53,8 +52,8 @@ export function Fact({ label, children }: { label: string; children: ReactNode }
   const isCramped = useIsCramped();
   const isText = typeof children === 'string' || typeof children === 'number';
   return (
-    <Row spread top wrap={isCramped} gap={0} style={styles.fact}>
-      <Text tone="grey" style={!isCramped && styles.factLabel}>
+    <Row spread top wrap={isCramped} gap={0}>
+      <Text tone="grey" style={[styles.apart, !isCramped && styles.factLabel]}>
         {label}
       </Text>
       {isText ? (
@@ -77,8 +76,8 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: colors.shadow,
   },
   heading: { paddingBottom: 10, borderBottomWidth: 1, borderBottomColor: colors.divider },
-  title: { flex: 1 },
-  fact: { columnGap: 16 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  apart: { marginRight: 16 },
   factLabel: { flexShrink: 0, maxWidth: '55%' },
   factValue: { textAlign: 'right' },
 }));

@@ -22,6 +22,8 @@ interface Props {
   struck?: boolean;
   /** Inside a card or sheet, where it is not a card of its own. */
   flat?: boolean;
+  /** Puts `trailing` under the text, as large text does, for a title that needs the width. */
+  stacked?: boolean;
 }
 
 export function ListRow({
@@ -35,10 +37,11 @@ export function ListRow({
   onPress,
   struck,
   flat,
+  stacked,
 }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const isCramped = useIsCramped();
+  const isStacked = useIsCramped() || stacked;
   const Frame = onPress ? Touch : View;
   return (
     <View style={!flat && styles.card}>
@@ -55,13 +58,13 @@ export function ListRow({
             </Text>
           ))}
           {children}
-          {isCramped && trailing && (
+          {isStacked && trailing && (
             <Row wrap style={styles.beneath}>
               {trailing}
             </Row>
           )}
         </Column>
-        {!isCramped && trailing && (
+        {!isStacked && trailing && (
           <Column gap={4} style={styles.trailing}>
             {trailing}
           </Column>

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, useColors, type Tone } from '../../lib/theme';
+import { RADIUS, useColors, useIsCramped, type Tone } from '../../lib/theme';
 import { Text } from './Text';
 
 export function Pill({ label, tone }: { label: string; tone: Tone }): ReactElement {
   const { fill, text } = useColors().pill[tone];
+  const maxWidth = useIsCramped() ? 230 : 190;
   return (
-    <View style={[styles.pill, { backgroundColor: fill }]}>
+    <View style={[styles.pill, { backgroundColor: fill, maxWidth }]}>
       <Text variant="label" color={text} centred>
         {label}
       </Text>
@@ -28,7 +29,7 @@ export function CountDot({ count }: { count: number }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  pill: { borderRadius: RADIUS.pill, paddingHorizontal: 10, paddingVertical: 3, maxWidth: 190 },
+  pill: { borderRadius: RADIUS.pill, paddingHorizontal: 10, paddingVertical: 3 },
   dot: {
     position: 'absolute',
     top: -6,
