@@ -1,3 +1,4 @@
+import { billedFamily, PROOF } from './billSupport';
 import { button, expect, field, ok, signIn, test, text } from './support';
 
 const BILL = { category: 'other', title: 'Kitab', amount: 125_000, dueDate: '2099-01-10' };
@@ -56,4 +57,78 @@ test('a new bill that was only previewed is not discarded without a question', a
   await button(page, 'Issue 1 bill').click();
   await expect(button(page, 'New bill')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a form scrolls to its first error', async ({ page, school }) => {
+  const { parent } = await billedFamily(school, 6);
+  await signIn(page, school, parent, 'bills');
+  await button(page, 'Upload proof').click();
+  await text(page, 'Ask the school office').scrollIntoViewIfNeeded();
+  await expect(button(page, 'Choose image')).not.toBeInViewport();
+  await button(page, 'Send proof · Rp 500.000').click();
+  await expect(text(page, 'This is required')).toBeInViewport();
+});
+
+test('a bill asks only for what no waiting proof covers', async ({ page, school }) => {
+  const { parent, bills, sendProof } = await billedFamily(school);
+  await sendProof({ ...bills[0], amount: 200_000 });
+  await signIn(page, school, parent, `bills/${bills[0].id}`);
+  await expect(button(page, 'Copy: Not yet sent')).toBeVisible();
+  await expect(text(page, 'Rp 300.000')).toBeVisible();
+  await sendProof({ ...bills[0], amount: 300_000 });
+  await page.reload();
+  await expect(page.getByText('Transfer · ')).toHaveCount(2, { timeout: 30_000 });
+  await expect(page.getByText('Where to transfer')).toHaveCount(0);
+});
+
+test('each proof of a review starts at its sum, and an old payment leads to no other', async ({
+  page,
+  school,
+}) => {
+  const { parent, bills, sendProof } = await billedFamily(school, 6);
+  const { proofUrl } = await sendProof(bills[0]);
+  const send = (amount) =>
+    ok(
+      parent.post('/transfers', {
+        proofUrl,
+        transferDate: PROOF.date,
+        parts: bills.map(({ id }) => ({ billId: id, amount })),
+      }),
+    );
+  const old = await send(500);
+  await ok(school.admin.post(`/payments/${old.id}/confirm`, {}));
+  const first = await send(1000);
+  await send(2000);
+  await signIn(page, school, school.admin, `transfers/${first.id}`);
+  await text(page, 'Santri 006 · 7A').scrollIntoViewIfNeeded();
+  await button(page, 'Confirm').click();
+  await expect(text(page, /^Confirmed: Santri/)).toBeVisible();
+  await expect(text(page, /^Rp 12.000$/)).toBeInViewport();
+
+  await page.goto(`${school.url}/app/transfers/${old.id}`, { waitUntil: 'networkidle' });
+  await expect(page.getByText('Confirmed by')).toHaveCount(1);
+  await expect(button(page, 'Reverse confirmation')).toBeVisible();
+  await expect(button(page, 'Next proof')).toHaveCount(0);
+});
+
+test('one student’s extra bill is not taken for tuition, and its run can be voided', async ({
+  page,
+  school,
+}) => {
+  const { bills } = await billedFamily(school);
+  await signIn(page, school, school.admin, `students/${bills[0].studentId}/bills`);
+  await button(page, 'New bill').click();
+  await field(page, 'Title').fill(BILL.title);
+  await field(page, 'Amount').fill('125.000');
+  await field(page, 'Due date').fill(bills[0].dueDate);
+  await button(page, 'Preview').click();
+  await button(page, 'Issue 1 bill').click();
+  await expect(text(page, 'Rp 625.000')).toBeVisible();
+
+  await page.goto(`${school.url}/app/bill-runs`);
+  await expect(text(page, 'Add a bank account')).toBeVisible();
+  await button(page, 'Void these bills: Kitab').click();
+  await field(page, 'Reason').fill('Wrong student');
+  await button(page, 'Void these bills').click();
+  await expect(text(page, '1 voided, 0 kept')).toBeVisible();
 });

@@ -1,34 +1,6 @@
 import { inventedProof } from '../server/src/seeds/inventedProof';
+import { billedFamily, PROOF } from './billSupport';
 import { button, chip, expect, field, ok, signIn, tab, test, text } from './support';
-
-const PROOF = { amount: 500_000, date: '2026-01-05', sender: 'Contoh', reference: 1 };
-const TUITION = {
-  category: 'tuition',
-  title: 'SPP Contoh',
-  amount: 500_000,
-  dueDate: '2099-01-10',
-};
-
-async function billedFamily(school, children = 1) {
-  const students = [];
-  for (let count = 0; count < children; count++) students.push(await school.addStudent());
-  await ok(school.admin.post('/bill-runs', TUITION));
-  const parent = await school.addAccount('student', ...students);
-  async function sendProof(bill) {
-    const { url } = await ok(
-      parent.upload('/media', await inventedProof({ ...PROOF, sender: bill.studentName })),
-    );
-    return ok(
-      parent.post('/payments', {
-        billId: bill.id,
-        amount: bill.amount,
-        transferDate: PROOF.date,
-        proofUrl: url,
-      }),
-    );
-  }
-  return { parent, sendProof, bills: (await school.admin.all('/bills')).reverse() };
-}
 
 async function chooseProof(page) {
   const chooser = page.waitForEvent('filechooser');
@@ -211,6 +183,7 @@ test('the treasurer gives a discount, issues a month, repeats it and takes cash'
   await text(page, 'Santri 002').click();
   await button(page, 'Record cash · Rp 400.000').click();
   await expect(text(page, 'Cash recorded')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Receipt KW/ })).toHaveCount(2);
   expect(await school.admin.all('/bills?status=paid')).toHaveLength(2);
   expect((await ok(school.admin.get('/school'))).bankAccounts).toHaveLength(1);
 });

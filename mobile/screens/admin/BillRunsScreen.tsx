@@ -1,12 +1,12 @@
 import { api, formatRupiah, shiftMonth, type BillRun, type BillRunOutcome } from '@pondok/core';
-import IconBan from '@tabler/icons-react-native/IconBan';
 import IconRepeat from '@tabler/icons-react-native/IconRepeat';
 import { useState, type ReactElement } from 'react';
 import { BillPill } from '../../components/domain/bills/BillRows';
 import { RunPreviewSheet } from '../../components/domain/bills/RunPreviewSheet';
 import { ReasonSheet } from '../../components/forms/ReasonSheet';
 import { ListScreen } from '../../components/layout/ListScreen';
-import { Button, IconButton } from '../../components/ui/Button';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
 import { Row } from '../../components/ui/Stack';
@@ -14,7 +14,7 @@ import { Text } from '../../components/ui/Text';
 import { request } from '../../lib/http';
 import { useT } from '../../lib/i18n';
 import { useFormats } from '../../lib/i18n/format';
-import { useAction, usePages } from '../../lib/queries/hooks';
+import { useAction, usePages, useReply } from '../../lib/queries/hooks';
 import { useGo } from '../../lib/routes';
 import { toast } from '../../lib/store/overlays';
 
@@ -50,6 +50,7 @@ export function BillRunsScreen(): ReactElement {
   const go = useGo();
   const { moment } = useFormats();
   const pages = usePages(api.listBillRuns);
+  const school = useReply(api.getSchool).data;
   const voidRun = useAction(api.voidBillRun);
   const [mistaken, setMistaken] = useState<BillRun>();
   const lastMonth = pages.items
@@ -66,6 +67,7 @@ export function BillRunsScreen(): ReactElement {
       empty={t('run.none')}
       header={
         <>
+          {school?.bankAccounts.length === 0 && <Banner text={t('bank.missing')} />}
           {lastMonth && <RepeatCard lastMonth={lastMonth} />}
           <Row>
             <Button
@@ -104,21 +106,25 @@ export function BillRunsScreen(): ReactElement {
           title={run.title}
           struck={Boolean(run.voidedAt)}
           lines={[
-            `${run.studentName ?? run.classGroup ?? t('run.everyone')} · ${t('bill.count', { n: run.created })} · ${formatRupiah(run.total)}`,
+            `${run.studentName ?? run.classGroup ?? t('run.everyone')} · ${t('bill.count', { n: run.created })}`,
             t('bill.issuedBy', { name: run.createdByName, when: moment(run.createdAt) }),
           ]}
-          trailing={
-            run.voidedAt ? (
+        >
+          <Row spread wrap>
+            <Text variant="strong">{formatRupiah(run.total)}</Text>
+            {run.voidedAt ? (
               <BillPill status="void" />
             ) : (
-              <IconButton
-                label={`${t('run.void')}: ${run.title}`}
-                icon={IconBan}
+              <Button
+                needsSignal
+                kind="plain"
+                label={t('run.voidShort')}
+                spokenLabel={`${t('run.void')}: ${run.title}`}
                 onPress={() => setMistaken(run)}
               />
-            )
-          }
-        />
+            )}
+          </Row>
+        </ListRow>
       )}
       footer={<Button needsSignal label={t('run.new')} onPress={() => go.to('NewBills')} />}
     />

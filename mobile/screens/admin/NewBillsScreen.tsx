@@ -22,10 +22,12 @@ const schema = api.runBills.body
   .refine((run) => run.audience !== 'oneClass' || Boolean(run.classGroup), {
     path: ['classGroup'],
     error: 'required',
+    when: () => true,
   })
   .refine((run) => run.audience !== 'oneStudent' || Boolean(run.studentId), {
     path: ['studentId'],
     error: 'required',
+    when: () => true,
   });
 
 export function NewBillsScreen(): ReactElement {
@@ -44,7 +46,7 @@ export function NewBillsScreen(): ReactElement {
     defaults: {
       audience: studentId ? 'oneStudent' : 'everyone',
       studentId,
-      category: 'tuition',
+      category: studentId ? 'other' : 'tuition',
       title: '',
     },
     async onSubmit({ audience, ...fields }) {
@@ -72,7 +74,7 @@ export function NewBillsScreen(): ReactElement {
       {audience === 'oneStudent' && (
         <StudentField form={form} name="studentId" label={t('student')} />
       )}
-      <BillTermsFields form={form} />
+      <BillTermsFields form={form} tuitionHint={t('bill.tuitionHint')} />
       {draft && (
         <RunPreviewSheet
           preview={draft.preview}

@@ -3,6 +3,7 @@ import IconChartBar from '@tabler/icons-react-native/IconChartBar';
 import IconFilePlus from '@tabler/icons-react-native/IconFilePlus';
 import IconReceipt from '@tabler/icons-react-native/IconReceipt';
 import { useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { TransferRow } from '../../components/domain/bills/BillRows';
 import { StudentSheet } from '../../components/forms/StudentField';
 import { ListScreen } from '../../components/layout/ListScreen';
@@ -13,12 +14,29 @@ import { Tiles } from '../../components/ui/Tiles';
 import { useT } from '../../lib/i18n';
 import { usePages } from '../../lib/queries/hooks';
 import { useGo, type Destination, type Tile } from '../../lib/routes';
+import { useIsCramped } from '../../lib/theme';
 
 const SHORTCUTS: (Tile & { to: Destination })[] = [
   { label: 'run.title', icon: IconFilePlus, tone: 'green', roles: ADMIN, to: ['BillRuns'] },
   { label: 'bill.all', icon: IconReceipt, tone: 'gold', roles: ADMIN, to: ['AllBills'] },
   { label: 'finance.title', icon: IconChartBar, tone: 'blue', roles: ADMIN, to: ['Finance'] },
 ];
+
+/** Under large text, tiles would leave no room for the queue. */
+function Shortcuts(): ReactElement {
+  const t = useT();
+  const go = useGo();
+  if (!useIsCramped()) return <Tiles tiles={SHORTCUTS} />;
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <Row>
+        {SHORTCUTS.map(({ label, to }) => (
+          <Button key={label} kind="outline" label={t(label)} onPress={() => go.to(...to)} />
+        ))}
+      </Row>
+    </ScrollView>
+  );
+}
 
 export function PaymentsQueueScreen(): ReactElement {
   const t = useT();
@@ -33,7 +51,7 @@ export function PaymentsQueueScreen(): ReactElement {
       empty={t('review.none')}
       header={
         <>
-          <Tiles tiles={SHORTCUTS} />
+          <Shortcuts />
           <Row spread>
             <Text variant="title" tone="green" role="heading">
               {t('review.waiting')}

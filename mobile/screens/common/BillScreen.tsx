@@ -1,4 +1,4 @@
-import { api, formatRupiah, hasLivePayments, type BillDetail } from '@pondok/core';
+import { amountToOffer, api, formatRupiah, hasLivePayments, type BillDetail } from '@pondok/core';
 import IconCash from '@tabler/icons-react-native/IconCash';
 import IconHistory from '@tabler/icons-react-native/IconHistory';
 import { useState, type ReactElement } from 'react';
@@ -36,6 +36,9 @@ function BillCard({ bill }: { bill: BillDetail }): ReactElement {
       {bill.discount > 0 && <Fact label={t('bill.discounted')}>{formatRupiah(bill.discount)}</Fact>}
       <Fact label={t('bill.amount')}>{formatRupiah(bill.amount)}</Fact>
       {bill.paid > 0 && <Fact label={t('finance.paid')}>{formatRupiah(bill.paid)}</Fact>}
+      {bill.paid > 0 && bill.outstanding > 0 && (
+        <Fact label={t('bill.remainder')}>{formatRupiah(bill.outstanding)}</Fact>
+      )}
       {bill.overpaid > 0 && (
         <Fact label={t('finance.overpaid')}>{formatRupiah(bill.overpaid)}</Fact>
       )}
@@ -84,36 +87,42 @@ function BillButtons({ bill }: { bill: BillDetail }): ReactElement {
     : bill.payments[0]?.status === 'rejected'
       ? 'pay.again'
       : 'pay.upload';
+  const mayVoid = mayEdit && !hasLivePayments(bill);
+  const editButton = mayEdit && (
+    <Button
+      needsSignal
+      kind="outline"
+      label={t('edit')}
+      grow={mayVoid || bill.outstanding === 0}
+      onPress={() => go.to('BillEditor', params)}
+    />
+  );
   return (
     <>
-      {mayEdit && (
+      {mayVoid && (
         <Row>
-          {!hasLivePayments(bill) && (
-            <Button
-              grow
-              needsSignal
-              kind="danger"
-              label={t('bill.voidIt')}
-              onPress={() => setVoiding(true)}
-            />
-          )}
           <Button
             grow
             needsSignal
-            kind="outline"
-            label={t('edit')}
-            onPress={() => go.to('BillEditor', params)}
+            kind="danger"
+            label={t('bill.voidIt')}
+            onPress={() => setVoiding(true)}
           />
+          {editButton}
         </Row>
       )}
-      {bill.outstanding > 0 && (
-        <Button
-          needsSignal
-          kind={bill.status === 'pending' ? 'outline' : 'primary'}
-          label={t(payLabel)}
-          onPress={() => go.to('Pay', { studentId: bill.studentId, billId: bill.id })}
-        />
-      )}
+      <Row>
+        {!mayVoid && editButton}
+        {bill.outstanding > 0 && (
+          <Button
+            grow
+            needsSignal
+            kind={bill.status === 'pending' ? 'outline' : 'primary'}
+            label={t(payLabel)}
+            onPress={() => go.to('Pay', { studentId: bill.studentId, billId: bill.id })}
+          />
+        )}
+      </Row>
       {isVoiding && (
         <ReasonSheet
           title={t('bill.voidIt')}
@@ -147,8 +156,11 @@ export function BillScreen(): ReactElement {
                 ))}
               </Card>
             )}
-            {bill.outstanding > 0 && (
-              <HowToPay label={t('bill.remainder')} amount={bill.outstanding} />
+            {bill.outstanding > bill.pendingAmount && (
+              <HowToPay
+                label={t(bill.pendingAmount ? 'bill.leftToSend' : 'bill.remainder')}
+                amount={amountToOffer(bill)}
+              />
             )}
             <BillTrail bill={bill} />
           </>

@@ -28,11 +28,13 @@ function StudentBills({ studentId }: { studentId: string }): ReactElement {
   const due = [...(open.items ?? [])].sort((left, right) =>
     left.dueDate.localeCompare(right.dueDate),
   );
+  const waiting = due.reduce((sum, bill) => sum + bill.pendingAmount, 0);
   const items = open.items && settled.items && [...due, ...settled.items];
   const payButton = mayPay && due.length > 0 && (
     <Button
       grow
       needsSignal
+      kind={due.every(({ status }) => status === 'pending') ? 'outline' : 'primary'}
       label={t(isStaff ? 'pay.record' : 'pay.upload')}
       onPress={() => go.to('Pay', { studentId })}
     />
@@ -60,6 +62,7 @@ function StudentBills({ studentId }: { studentId: string }): ReactElement {
               <Fact label={t('finance.outstanding')}>
                 {formatRupiah(due.reduce((sum, bill) => sum + bill.outstanding, 0))}
               </Fact>
+              {waiting > 0 && <Fact label={t('bill.pending')}>{formatRupiah(waiting)}</Fact>}
             </Card>
           )}
         </>

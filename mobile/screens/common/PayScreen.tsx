@@ -20,6 +20,7 @@ import { Screen } from '../../components/layout/Screen';
 import { Card } from '../../components/ui/Card';
 import { Column } from '../../components/ui/Stack';
 import { Empty, Pending } from '../../components/ui/States';
+import { Text } from '../../components/ui/Text';
 import { newId } from '../../lib/device/ids';
 import { useCheckedForm } from '../../lib/forms';
 import { useT } from '../../lib/i18n';
@@ -47,7 +48,7 @@ function PayForm({ open }: { open: Bill[] }): ReactElement {
   const send = useAction(api.sendTransfer);
   // The list must not shift under a form that is being filled in.
   const [bills] = useState(() => inOrder(open, params));
-  useTitle(isOffice ? t('pay.record') : undefined);
+  const hasSiblings = bills.some(({ studentId }) => studentId !== params.studentId);
   const form = useCheckedForm(paymentFormSchema(today), {
     defaults: {
       id: newId(),
@@ -71,18 +72,22 @@ function PayForm({ open }: { open: Bill[] }): ReactElement {
         parts,
         proofUrl: method === 'cash' ? null : await uploadPhoto(photo!),
       };
-      requireStoredAsSent(body, (await send.mutateAsync({ body })).parts);
-      toast(t(method === 'cash' ? 'pay.recorded' : 'pay.sent'));
-      go.back();
+      const stored = await send.mutateAsync({ body });
+      requireStoredAsSent(body, stored.parts);
+      toast(t(method === 'cash' ? 'pay.recorded' : isOffice ? 'pay.queued' : 'pay.sent'));
+      // Whoever paid cash is waiting for a receipt, which a bill's own screen already shows.
+      if (method === 'cash' && !params.billId) go.instead('Transfer', { id: stored.id });
+      else go.back();
     },
   });
   const [lines, method] = useWatch({ control: form.control, name: ['lines', 'method'] });
   const total = lines.reduce((sum, line) => sum + ((line.isChosen && line.amount) || 0), 0);
+  const action = t(method === 'cash' ? 'pay.recordCash' : 'pay.send');
   return (
-    <FormScreen
-      form={form}
-      submitLabel={`${t(method === 'cash' ? 'pay.recordCash' : 'pay.send')} · ${formatRupiah(total)}`}
-    >
+    <FormScreen form={form} submitLabel={total ? `${action} · ${formatRupiah(total)}` : action}>
+      {!hasSiblings && (
+        <Text variant="title">{`${bills[0]!.studentName} · ${bills[0]!.classGroup}`}</Text>
+      )}
       {isOffice && (
         <ChipsField
           form={form}
@@ -105,7 +110,7 @@ function PayForm({ open }: { open: Bill[] }): ReactElement {
             <ToggleField
               form={form}
               name={`lines.${index}.isChosen`}
-              label={`${bill.title} · ${bill.studentName}`}
+              label={hasSiblings ? `${bill.title} · ${bill.studentName}` : bill.title}
               hint={`${t('bill.remainder')} ${formatRupiah(bill.outstanding)}${bill.pendingAmount ? ` · ${t('pay.alreadyWaiting')}` : ''}`}
             />
             {lines[index]?.isChosen && (
@@ -123,6 +128,7 @@ export function PayScreen(): ReactElement {
   const t = useT();
   const { studentId } = useParams<'Pay'>();
   const isOffice = useMay(api.confirmPayment);
+  useTitle(isOffice ? t('pay.record') : undefined);
   const query = useReply(
     api.listBills,
     { query: { open: true, limit: MAX_PAGE_SIZE, studentId: isOffice ? studentId : undefined } },

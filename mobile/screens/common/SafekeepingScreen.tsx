@@ -13,7 +13,8 @@ import { ListRow } from '../../components/ui/ListRow';
 import { useT } from '../../lib/i18n';
 import { useFormats } from '../../lib/i18n/format';
 import { usePages } from '../../lib/queries/hooks';
-import { useGo } from '../../lib/routes';
+import { useStudent } from '../../lib/queries/students';
+import { useGo, useTitle } from '../../lib/routes';
 import { useMay } from '../../lib/store/account';
 
 function ItemRow({ item }: { item: SafekeepingItem }): ReactElement {
@@ -43,7 +44,9 @@ export function SafekeepingScreen(): ReactElement {
   const t = useT();
   const go = useGo();
   const studentId = useSubjectId();
-  const maySearch = useMay(api.getRoster) && !studentId;
+  const isStaff = useMay(api.getRoster);
+  const maySearch = isStaff && !studentId;
+  useTitle(useStudent(isStaff ? studentId : undefined).data?.fullName);
   const [status, setStatus] = useState<ItemStatus>('held');
   const [isChoosing, setChoosing] = useState(false);
   const statuses = ITEM_STATUSES.map((value) => ({ value, label: t(`safekeeping.${value}`) }));

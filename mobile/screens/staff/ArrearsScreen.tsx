@@ -32,7 +32,7 @@ export function ArrearsScreen(): ReactElement {
               return (
                 <Figure
                   key={fromDays}
-                  tone={index === 0 ? 'gold' : 'red'}
+                  tone={amount === 0 ? 'grey' : index === 0 ? 'gold' : 'red'}
                   label={label}
                   value={formatRupiah(amount)}
                 />

@@ -81,7 +81,7 @@ export function FinanceScreen(): ReactElement {
           <Button
             kind="outline"
             icon={IconClockExclamation}
-            label={t('arrears.title')}
+            label={t('arrears.byAge')}
             onPress={() => go.to('Arrears')}
           />
           <Exports {...scope} />

@@ -1,6 +1,6 @@
-import { api } from '@pondok/core';
+import { api, type Payment } from '@pondok/core';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ProofViewer } from '../../components/domain/bills/ProofViewer';
 import { ReverseButton, ReviewActions } from '../../components/domain/bills/ReviewActions';
 import { TransferFacts } from '../../components/domain/bills/TransferFacts';
@@ -14,12 +14,14 @@ import { useStoredImage } from '../../lib/queries/images';
 import { useGo, useParams, useTitle } from '../../lib/routes';
 import { useMay } from '../../lib/store/account';
 import { toast } from '../../lib/store/overlays';
+import { useIsWide } from '../../lib/theme';
 
 /** One transfer. For an admin with proofs waiting, each decision brings up the next. */
 export function TransferScreen(): ReactElement {
   const t = useT();
   const go = useGo();
   const page = usePageStyles();
+  const isWide = useIsWide();
   const mayDecide = useMay(api.confirmPayment);
   const [id, setId] = useState(useParams<'Transfer'>().id);
   const [decided, setDecided] = useState<string[]>([]);
@@ -36,13 +38,17 @@ export function TransferScreen(): ReactElement {
   const transfer = query.data ?? waiting[place];
   const first = transfer?.parts[0];
   useStoredImage(first?.status === 'pending' ? next?.parts[0]!.proofUrl : undefined);
+  // Whoever came to a proof that was waiting may go on, even if a colleague decided it first.
+  const [isReviewing, setReviewing] = useState(false);
+  if (!isReviewing && first?.status === 'pending') setReviewing(true);
+  const onward = isReviewing && next;
   const done = decided.filter((each) => !queue.items?.some((listed) => listed.id === each)).length;
   const position = { at: decided.length + place + 1, of: done + (queue.first?.waiting ?? 0) };
   useTitle(place < 0 ? t('payment.heading') : t('review.position', position));
 
-  function moveOn(): void {
+  function moveOn({ status, studentName }: Payment): void {
     setDecided([...decided, id]);
-    toast(t(next ? 'review.saved' : 'review.allDone', { name: first?.studentName }));
+    toast(next ? `${t(`payment.${status}`)}: ${studentName}` : t('review.allDone'));
     if (next) setId(next.id);
     else go.back();
   }
@@ -58,11 +64,11 @@ export function TransferScreen(): ReactElement {
     (first.status === 'pending' ? (
       <ReviewActions key={id} transfer={transfer} onDecided={moveOn} />
     ) : (
-      (first.status === 'confirmed' || next) && (
+      (first.status === 'confirmed' || onward) && (
         <>
           {first.status === 'confirmed' && <ReverseButton id={id} />}
-          {next && (
-            <Button kind="outline" label={t('review.next')} onPress={() => setId(next.id)} />
+          {onward && (
+            <Button kind="outline" label={t('review.next')} onPress={() => setId(onward.id)} />
           )}
         </>
       )
@@ -77,16 +83,23 @@ export function TransferScreen(): ReactElement {
     );
   return (
     <ScreenFrame footer={footer}>
-      <ProofViewer key={id} url={first.proofUrl} />
-      <ScrollView
-        tabIndex={0}
-        style={styles.facts}
-        contentContainerStyle={[page.readable, page.footer]}
-      >
-        <TransferFacts transfer={transfer} />
-      </ScrollView>
+      <View key={id} style={[styles.whole, isWide && styles.sideBySide]}>
+        <ProofViewer url={first.proofUrl} />
+        <ScrollView
+          tabIndex={0}
+          style={isWide ? styles.beside : styles.beneath}
+          contentContainerStyle={[page.readable, page.footer]}
+        >
+          <TransferFacts transfer={transfer} />
+        </ScrollView>
+      </View>
     </ScreenFrame>
   );
 }
 
-const styles = StyleSheet.create({ facts: { flexGrow: 0, maxHeight: '45%' } });
+const styles = StyleSheet.create({
+  whole: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  beneath: { flexGrow: 0, maxHeight: '50%' },
+  beside: { flexGrow: 0, width: '40%' },
+});

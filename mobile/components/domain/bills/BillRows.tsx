@@ -11,11 +11,13 @@ import { useT } from '../../../lib/i18n';
 import { useFormats } from '../../../lib/i18n/format';
 import { useGo } from '../../../lib/routes';
 import type { Tone } from '../../../lib/theme';
+import { useNow } from '../../../lib/useNow';
 import { ListRow } from '../../ui/ListRow';
 import { Pill } from '../../ui/Pill';
 import { Text } from '../../ui/Text';
 import { StoredImage } from '../StoredImage';
 
+const LONG_TITLE = 40;
 const BILL_TONES: Record<BillStatus, Tone> = {
   unpaid: 'grey',
   pending: 'gold',
@@ -45,6 +47,7 @@ export function BillRow({ bill, named }: { bill: Bill; named?: boolean }): React
   return (
     <ListRow
       title={bill.title}
+      stacked={bill.title.length > LONG_TITLE}
       struck={bill.status === 'void'}
       lines={[
         named && `${bill.studentName} · ${bill.classGroup}`,
@@ -69,14 +72,17 @@ export function TransferRow({
 }): ReactElement {
   const t = useT();
   const go = useGo();
-  const { date } = useFormats();
+  const { date, day } = useFormats();
+  const thisYear = day(useNow(), 'yyyy');
+  const names = [...new Set(parts.map(({ studentName }) => studentName))].join(', ');
   const { proofUrl, method, status, transferDate, billTitle } = parts[0]!;
   return (
     <ListRow
-      title={[...new Set(parts.map(({ studentName }) => studentName))].join(', ')}
+      title={names}
+      stacked={names.length > LONG_TITLE}
       lines={[
         parts.length > 1 ? t('bill.count', { n: parts.length }) : billTitle,
-        `${t(`payment.${method}`)} · ${date(transferDate, 'd MMM')}`,
+        `${t(`payment.${method}`)} · ${date(transferDate, transferDate.startsWith(thisYear) ? 'd MMM' : undefined)}`,
       ]}
       leading={proofUrl && <StoredImage thumbnail url={proofUrl} label={t('payment.proof')} />}
       trailing={

@@ -19,14 +19,17 @@ type Terms = z.input<typeof billTermsFields>;
 export function BillTermsFields<Values extends Terms>({
   form: whole,
   isAmountFixed,
+  tuitionHint,
 }: {
   form: Form<Values>;
   isAmountFixed?: boolean;
+  tuitionHint?: string;
 }): ReactElement {
   const t = useT();
   const form = whole as unknown as Form<Terms>;
   const thisMonth = monthAt(useSchool(), useNow());
   const dueDate = useWatch({ control: form.control, name: 'dueDate' });
+  const isTuition = useWatch({ control: form.control, name: 'category' }) === 'tuition';
   const month = useField<string, Terms>(form, 'month');
   return (
     <>
@@ -34,6 +37,7 @@ export function BillTermsFields<Values extends Terms>({
         form={form}
         name="category"
         label={t('bill.category')}
+        hint={isTuition ? tuitionHint : undefined}
         options={BILL_CATEGORIES.map((value) => ({ value, label: t(`bill.${value}`) }))}
       />
       <TextField form={form} name="title" label={t('bill.titleField')} />

@@ -14,7 +14,7 @@ import { useReply } from '../../../lib/queries/hooks';
 import { useSchool } from '../../../lib/store/account';
 import { useNow } from '../../../lib/useNow';
 import { Card } from '../../ui/Card';
-import { BarChart } from '../../ui/Charts';
+import { BarChart, type Bar } from '../../ui/Charts';
 import { Chips } from '../../ui/Chips';
 import { Figure, Figures } from '../../ui/Figure';
 import { MonthStepper } from '../../ui/MonthStepper';
@@ -47,8 +47,11 @@ export function PeriodFilter({
   );
 }
 
-function sharePaid({ billed, outstanding }: FinanceFigures): string {
-  return billed ? `${Math.floor((100 * (billed - outstanding)) / billed)}%` : '–';
+/** In whole percent, rounded down so that 100 means nothing is owed. */
+function sharePaid({ billed, outstanding }: FinanceFigures): Omit<Bar, 'label'> {
+  if (!billed) return { value: 0, caption: '–' };
+  const value = Math.floor((100 * (billed - outstanding)) / billed);
+  return { value, outOf: 100, caption: `${value}%` };
 }
 
 export function FinanceSummary({
@@ -71,21 +74,23 @@ export function FinanceSummary({
         <Figure tone="blue" label={t('finance.billed')} value={formatRupiah(totals.billed)} />
         <Figure label={t('finance.paid')} value={formatRupiah(totals.paid)} />
         <Figure
-          tone="red"
+          tone={totals.outstanding ? 'red' : 'grey'}
           label={t('finance.outstanding')}
           value={formatRupiah(totals.outstanding)}
         />
-        <Figure tone="gold" label={t('finance.overpaid')} value={formatRupiah(totals.overpaid)} />
+        <Figure
+          tone={totals.overpaid ? 'gold' : 'grey'}
+          label={t('finance.overpaid')}
+          value={formatRupiah(totals.overpaid)}
+        />
       </Figures>
-      {months && (
+      {months?.items.some(({ billed }) => billed > 0) && (
         <Card title={t('finance.chart')} icon={IconChartBar}>
           <BarChart
             label={t('finance.chart')}
             bars={months.items.map((each) => ({
               label: date(`${each.month}-01`, 'MMM'),
-              value: each.billed - each.outstanding,
-              outOf: each.billed,
-              caption: sharePaid(each),
+              ...sharePaid(each),
             }))}
           />
         </Card>

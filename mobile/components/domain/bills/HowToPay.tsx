@@ -7,7 +7,8 @@ import { useT } from '../../../lib/i18n';
 import { useReply } from '../../../lib/queries/hooks';
 import { useSchool } from '../../../lib/store/account';
 import { toast } from '../../../lib/store/overlays';
-import { Button } from '../../ui/Button';
+import { useIsCramped } from '../../../lib/theme';
+import { Button, IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -22,6 +23,10 @@ function CopyLine({
   copied: string;
 }): ReactElement {
   const t = useT();
+  const spokenLabel = `${t('bank.copy')}: ${label}`;
+  async function copy(): Promise<void> {
+    toast(t((await copyText(copied).catch(() => false)) ? 'bank.copied' : 'error.unexpected'));
+  }
   return (
     <Row>
       <Column grow gap={0}>
@@ -32,15 +37,17 @@ function CopyLine({
           {shown}
         </Text>
       </Column>
-      <Button
-        kind="outline"
-        icon={IconCopy}
-        label={t('bank.copy')}
-        spokenLabel={`${t('bank.copy')}: ${label}`}
-        onPress={async () =>
-          toast(t((await copyText(copied)) ? 'bank.copied' : 'error.unexpected'))
-        }
-      />
+      {useIsCramped() ? (
+        <IconButton label={spokenLabel} icon={IconCopy} onPress={copy} />
+      ) : (
+        <Button
+          kind="outline"
+          icon={IconCopy}
+          label={t('bank.copy')}
+          spokenLabel={spokenLabel}
+          onPress={copy}
+        />
+      )}
     </Row>
   );
 }
@@ -52,7 +59,9 @@ export function HowToPay({ label, amount }: { label: string; amount: number }): 
   const { bankAccounts } = useReply(api.getSchool).data ?? stored;
   return (
     <Card title={t('bank.howToPay')} icon={IconBuildingBank}>
-      <CopyLine label={label} shown={formatRupiah(amount)} copied={String(amount)} />
+      {amount > 0 && (
+        <CopyLine label={label} shown={formatRupiah(amount)} copied={String(amount)} />
+      )}
       {bankAccounts.map(({ bank, number, holder }, index) => (
         <CopyLine
           key={index}

@@ -39,11 +39,6 @@ export function PaymentSteps({ payment }: { payment: Payment }): ReactElement {
       {payment.rejectReason ? (
         <Banner tone="red" text={`${t('reason')}: ${payment.rejectReason}`} />
       ) : null}
-      {payment.claimedAmount !== payment.amount && (
-        <Text variant="small" tone="gold">
-          {t('payment.corrected', { amount: formatRupiah(payment.claimedAmount) })}
-        </Text>
-      )}
       {steps.map(
         ([step, name, at]) =>
           at && (
@@ -53,6 +48,16 @@ export function PaymentSteps({ payment }: { payment: Payment }): ReactElement {
           ),
       )}
     </Column>
+  );
+}
+
+export function CorrectionNote({ payment }: { payment: Payment }): ReactElement | null {
+  const t = useT();
+  if (payment.claimedAmount === payment.amount) return null;
+  return (
+    <Text variant="small" tone="gold">
+      {t('payment.corrected', { amount: formatRupiah(payment.claimedAmount) })}
+    </Text>
   );
 }
 
@@ -85,7 +90,7 @@ export function PaymentEntry({ payment }: { payment: Payment }): ReactElement {
       ? () => setViewing(true)
       : undefined;
   return (
-    <Column gap={4}>
+    <Column>
       <ListRow
         flat
         title={formatRupiah(payment.amount)}
@@ -94,6 +99,7 @@ export function PaymentEntry({ payment }: { payment: Payment }): ReactElement {
         trailing={<PaymentPill status={payment.status} />}
         onPress={open}
       />
+      <CorrectionNote payment={payment} />
       <PaymentSteps payment={payment} />
       <ReceiptButton payment={payment} />
       {isViewing && proofUrl && (

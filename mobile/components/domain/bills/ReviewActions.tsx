@@ -1,4 +1,4 @@
-import { api, type Transfer } from '@pondok/core';
+import { api, type Payment, type Transfer } from '@pondok/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useCheckedForm } from '../../../lib/forms';
 import { useT } from '../../../lib/i18n';
@@ -22,7 +22,7 @@ const READY_REASONS = [
 
 interface Props {
   transfer: Transfer;
-  onDecided: () => void;
+  onDecided: (payment: Payment) => void;
 }
 
 function CorrectionSheet({

@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { useT } from '../../../lib/i18n';
 import { useFormats } from '../../../lib/i18n/format';
 import { toast } from '../../../lib/store/overlays';
+import { themedStyles } from '../../../lib/theme';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Fact } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
@@ -21,6 +23,7 @@ interface Props {
 /** Who would be billed and how much, with the exceptions first. */
 export function RunPreviewSheet({ preview, onIssue, onClose }: Props): ReactElement {
   const t = useT();
+  const styles = useStyles();
   const { month, date } = useFormats();
   const rank = ({ skip, discount }: BillRunLine): number => (skip ? 0 : discount ? 1 : 2);
   const lines = [...preview.lines].sort((left, right) => rank(left) - rank(right));
@@ -41,7 +44,7 @@ export function RunPreviewSheet({ preview, onIssue, onClose }: Props): ReactElem
         tabIndex={0}
         keyExtractor={({ studentId }) => studentId}
         ListHeaderComponent={
-          <Column gap={4}>
+          <Column gap={4} style={styles.summary}>
             {[...terms].map((line) => (
               <Text key={line} variant="strong">
                 {line}
@@ -50,6 +53,13 @@ export function RunPreviewSheet({ preview, onIssue, onClose }: Props): ReactElem
             <Fact label={t('run.billed')}>{preview.created}</Fact>
             <Fact label={t('run.skipped')}>{preview.skipped}</Fact>
             <Fact label={t('bill.total')}>{formatRupiah(preview.total)}</Fact>
+            {preview.created === 0 && lines.some(({ skip }) => skip === 'already_billed') && (
+              <Banner
+                text={t(
+                  preview.runs[0]?.category === 'tuition' ? 'run.tuitionExists' : 'run.titleExists',
+                )}
+              />
+            )}
           </Column>
         }
         renderItem={({ item: { studentName, classGroup, amount, discount, skip } }) => (
@@ -79,3 +89,12 @@ export function RunPreviewSheet({ preview, onIssue, onClose }: Props): ReactElem
     </Sheet>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  summary: {
+    paddingBottom: 12,
+    marginBottom: 4,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+}));

@@ -9,7 +9,7 @@ import { Pill } from '../../ui/Pill';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { PaymentPill } from './BillRows';
-import { PaymentSteps, ReceiptButton } from './PaymentEntry';
+import { CorrectionNote, PaymentSteps, ReceiptButton } from './PaymentEntry';
 
 function Warning({ warning: { kind, payment } }: { warning: TransferWarning }): ReactElement {
   const t = useT();
@@ -38,7 +38,7 @@ export function TransferFacts({
   const first = parts[0]!;
   const isPending = first.status === 'pending';
   return (
-    <Column gap={4}>
+    <Column gap={6}>
       <Row spread wrap gap={0}>
         <Text variant="figure" tone="green">
           {formatRupiah(totalAmount(parts))}
@@ -76,10 +76,11 @@ export function TransferFacts({
             }
             onPress={() => go.to('Bill', { id: part.billId })}
           />
-          {!isPending && <PaymentSteps payment={part} />}
+          <CorrectionNote payment={part} />
           <ReceiptButton payment={part} />
         </Column>
       ))}
+      {!isPending && <PaymentSteps payment={first} />}
     </Column>
   );
 }

@@ -22,7 +22,7 @@ export function BillsFigures({ attention: { bills } }: { attention: Attention })
         }
       />
       <Figure
-        tone="red"
+        tone={bills.arrears ? 'red' : 'grey'}
         label={t('arrears.ofStudents', { n: bills.studentsInArrears })}
         value={formatRupiah(bills.arrears)}
         onPress={() => go.to('Arrears')}
