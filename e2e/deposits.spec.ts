@@ -146,7 +146,7 @@ test('a mistake is corrected and stays in the history, and juz are brought in', 
     .click();
   await button(page, 'Void').click();
   await field(page, 'Reason').fill('Wrong student');
-  await button(page, 'Void').click();
+  await button(page, 'Void deposit').click();
   await expect(text(page, /Voided by .*Wrong student/)).toBeVisible();
 
   await page.goto(`${school.url}/app/students/${student.id}/brought-in`);

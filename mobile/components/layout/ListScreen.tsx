@@ -54,7 +54,7 @@ export function ListScreen<Item>({
           <View style={[styles.readable, styles.row]}>{renderItem(item, items?.[index - 1])}</View>
         )}
         ListHeaderComponent={
-          <View style={[styles.readable, header ? styles.content : styles.row]}>{header}</View>
+          <View style={[styles.readable, header ? styles.content : styles.top]}>{header}</View>
         }
         ListFooterComponent={
           <View style={[styles.readable, styles.row]}>

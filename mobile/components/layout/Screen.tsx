@@ -83,6 +83,7 @@ export const usePageStyles = themedStyles((colors) => ({
     paddingHorizontal: SPACE.page,
   },
   content: { paddingVertical: SPACE.page, gap: SPACE.between },
+  top: { paddingTop: SPACE.page },
   row: { paddingBottom: SPACE.tight },
   footerBar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.divider },
   footer: { paddingVertical: 10, gap: SPACE.tight },

@@ -27,6 +27,8 @@ export function Figure({ label, value, tone = 'green', onPress, narrow }: Props)
       <Text
         variant={length > 7 || String(value).startsWith('Rp') ? 'title' : 'figure'}
         tone={tone}
+        // Three across, a larger figure would break in two.
+        {...(narrow && { maxFontSizeMultiplier: 1.2 })}
         centred
         style={[styles.value, length > 13 && styles.long]}
       >

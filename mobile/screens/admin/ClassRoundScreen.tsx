@@ -5,6 +5,7 @@ import IconUsers from '@tabler/icons-react-native/IconUsers';
 import { useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { JuzCelebration } from '../../components/domain/memorisation/JuzCelebration';
+import { NoClasses } from '../../components/domain/memorisation/NoClasses';
 import { QueueBanner } from '../../components/domain/memorisation/QueueBanner';
 import { RoundRoster } from '../../components/domain/memorisation/RoundRoster';
 import { TurnButtons, TurnCard, type Turn } from '../../components/domain/memorisation/RoundTurn';
@@ -150,13 +151,13 @@ function ClassChoice({
   }
   return (
     <Screen>
-      <Card title={t('round.chooseClass')}>
-        {options.length ? (
+      {options.length ? (
+        <Card title={t('round.chooseClass')}>
           <Chips label={t('class')} options={options} value={value} onChange={choose} />
-        ) : (
-          <Empty text={t('class.noRoster')} />
-        )}
-      </Card>
+        </Card>
+      ) : (
+        <NoClasses />
+      )}
     </Screen>
   );
 }

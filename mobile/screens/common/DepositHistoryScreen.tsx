@@ -6,9 +6,12 @@ import { Labelled } from '../../components/forms/Labelled';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { Select } from '../../components/ui/Input';
 import { Column, Pair } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
 import { useT } from '../../lib/i18n';
 import { usePages } from '../../lib/queries/hooks';
 import { useParams } from '../../lib/routes';
+import { useUser } from '../../lib/store/account';
+import { useRosterEntry } from '../../lib/store/roster';
 
 export function DepositHistoryScreen(): ReactElement {
   const t = useT();
@@ -19,6 +22,9 @@ export function DepositHistoryScreen(): ReactElement {
   const isFiltered = Boolean(type || juz || range.from || range.to);
   const query = { studentId, type: type || undefined, juz: juz || undefined, ...range };
   const pages = usePages(api.listDeposits, { query }, { fleeting: isFiltered });
+  const { students } = useUser();
+  const enrolled = useRosterEntry(studentId);
+  const name = (enrolled ?? students.find(({ id }) => id === studentId))?.fullName;
   const types = [
     { value: '' as const, label: t('all') },
     ...DEPOSIT_TYPES.map((value) => ({ value, label: t(`deposit.${value}`) })),
@@ -39,6 +45,7 @@ export function DepositHistoryScreen(): ReactElement {
       )}
       header={
         <>
+          {name && <Text variant="title">{name}</Text>}
           <Pair>
             <Labelled label={t('type')}>
               <Select label={t('type')} options={types} value={type} onChange={setType} />

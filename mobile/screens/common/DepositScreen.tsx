@@ -7,8 +7,9 @@ import { Screen } from '../../components/layout/Screen';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Card, Fact } from '../../components/ui/Card';
-import { Row } from '../../components/ui/Stack';
+import { Column, Row } from '../../components/ui/Stack';
 import { Loaded } from '../../components/ui/States';
+import { Text } from '../../components/ui/Text';
 import { useT } from '../../lib/i18n';
 import { useFormats } from '../../lib/i18n/format';
 import { useAction, useReply } from '../../lib/queries/hooks';
@@ -51,7 +52,12 @@ export function DepositScreen(): ReactElement {
             <Fact label={t('type')}>{t(`deposit.${deposit.type}`)}</Fact>
             <Fact label={t('deposit.heardAt')}>{moment(deposit.recordedAt)}</Fact>
             <Fact label={t('deposit.heardBy')}>{deposit.recordedByName}</Fact>
-            {deposit.note ? <Fact label={t('note')}>{deposit.note}</Fact> : null}
+            {deposit.note ? (
+              <Column gap={0}>
+                <Text tone="grey">{t('note')}</Text>
+                <Text>{deposit.note}</Text>
+              </Column>
+            ) : null}
             {deposit.replacesId && (
               <Button
                 kind="plain"
@@ -65,7 +71,8 @@ export function DepositScreen(): ReactElement {
       {isVoiding && (
         <ReasonSheet
           title={t('deposit.voidTitle')}
-          submitLabel={t('deposit.void')}
+          submitLabel={t('deposit.voidSubmit')}
+          presets={[t('deposit.voidTwice'), t('deposit.voidMistake')]}
           onSubmit={(reason) => strikeOut.mutateAsync({ params, body: { reason } })}
           onClose={() => setVoiding(false)}
         />

@@ -52,7 +52,6 @@ export function DepositRow({ deposit, previous, named, flat }: Props): ReactElem
         lines={[
           named && deposit.studentName,
           `${t(`deposit.${deposit.type}`)} · ${time(deposit.recordedAt)}`,
-          deposit.note,
           voidLine(deposit),
         ]}
         trailing={
@@ -63,7 +62,13 @@ export function DepositRow({ deposit, previous, named, flat }: Props): ReactElem
           )
         }
         onPress={() => go.to('Deposit', { id: deposit.id })}
-      />
+      >
+        {deposit.note ? (
+          <Text variant="small" numberOfLines={3}>
+            {deposit.note}
+          </Text>
+        ) : null}
+      </ListRow>
     </>
   );
 }

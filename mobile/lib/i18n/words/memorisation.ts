@@ -28,6 +28,9 @@ export const memorisationWords = {
   'deposit.earlier': ['It was heard earlier', 'Disimak lebih awal'],
   'deposit.void': ['Void', 'Batalkan'],
   'deposit.voidTitle': ['Void this deposit', 'Batalkan setoran ini'],
+  'deposit.voidSubmit': ['Void deposit', 'Batalkan setoran'],
+  'deposit.voidTwice': ['Recorded twice', 'Tercatat dua kali'],
+  'deposit.voidMistake': ['Recorded by mistake', 'Salah catat'],
   'deposit.voided': ['Voided', 'Dibatalkan'],
   'deposit.voidedBy': [
     'Voided by {{name}}, {{when}}: {{reason}}',
@@ -85,6 +88,10 @@ export const memorisationWords = {
   'class.noRoster': [
     'No classes yet. Add students, or connect once to fetch them.',
     'Belum ada kelas. Tambahkan santri, atau sambungkan sekali untuk mengambilnya.',
+  ],
+  'class.notFetched': [
+    'Connect once, and the classes stay on this device.',
+    'Sambungkan sekali, lalu daftar kelas tersimpan di perangkat ini.',
   ],
   'silent.title': ['Not recited', 'Belum setor'],
   'silent.today': ['Not recited today', 'Belum setor hari ini'],
