@@ -225,3 +225,23 @@ test('the queue runs oldest first, and warns of repeats and of a bill paid meanw
   await ok(decide(sameImage, 'confirm'));
   expect((await queue())[0]).toEqual([first.id, ['same_image', sameImage.id]]);
 });
+
+test('a transfer waits on the home card, and its receipts are numbered as it is listed', async () => {
+  const { addBill, upload, decide, parent, admin, student } = await startBilling();
+  const bills = [];
+  for (const day of [30, 10, 20]) bills.push(await addBill({ dueDate: `2027-01-${day}` }));
+  await addBill();
+  const waiting = async () => (await ok(parent.get(`/students/${student.id}/home`))).billsWaiting;
+  const { id } = await ok(
+    parent.post('/transfers', {
+      transferDate: TODAY,
+      proofUrl: await upload(),
+      parts: bills.map(({ id, amount }) => ({ billId: id, amount })),
+    }),
+  );
+  expect(await waiting()).toBe(3);
+  await ok(decide({ id }, 'confirm'));
+  expect(await waiting()).toBe(0);
+  const { parts } = await ok(admin.get(`/transfers/${id}`));
+  expect(parts.map(({ receiptNumber }) => receiptNumber)).toEqual([1, 2, 3]);
+});

@@ -12,6 +12,8 @@ export const LAPSE_DAYS = 7;
 const studentHomeSchema = z.object({
   balance: z.int(),
   bills: z.object({ count: z.int(), totalDue: z.int() }),
+  /** How many of those bills have a proof that awaits review. */
+  billsWaiting: z.int(),
   currentJuz: juzProgressSchema,
 });
 export type StudentHome = z.output<typeof studentHomeSchema>;

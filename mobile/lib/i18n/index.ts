@@ -41,7 +41,9 @@ usePreferences.subscribe(() => {
 /** For code outside a component; a component takes `useT`, to follow a change of language. */
 export function t(key: TextKey, values: Values = {}): string {
   const singular = values.n === 1 && `${key}.one` in WORDS;
-  return i18n.t(singular ? `${key}.one` : key, { replace: values });
+  const text = i18n.t(singular ? `${key}.one` : key, { replace: values });
+  // A line must not break between "Rp" and its number.
+  return text.replace(/\bRp (?=\d)/g, 'Rp\u00a0');
 }
 
 export function useLanguage(): Language {

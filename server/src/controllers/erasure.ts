@@ -67,7 +67,7 @@ export async function previewErasure({
     ...student,
     shared: await isLinkedToAnother(db, student.id, user.id),
     balance: await balanceOf(db, student.id),
-    bills: await billsDueFrom(db, student.id),
+    bills: (await billsDueFrom(db, student.id)).bills,
     heldItems: await countHeldItems(db, student.id),
   }));
   return {

@@ -28,7 +28,7 @@ export async function getStudentHome({
   const student = found((await selectProgress(db, { id }))[0]);
   return {
     balance: await balanceOf(db, id),
-    bills: await billsDueFrom(db, id),
+    ...(await billsDueFrom(db, id)),
     currentJuz: progressInJuz(school.juzTable, id, standingOf(student), student.currentJuz),
   };
 }

@@ -9,7 +9,12 @@ import { nextReceiptNumber, readPayment, selectPayments } from '../models/paymen
 import type { Tx } from '../models/store';
 import { studentScope } from '../models/studentScope';
 import type { PaymentRow } from '../models/tables/bills';
-import { countWaitingTransfers, IS_FIRST_PART, readTransfers } from '../models/transfers';
+import {
+  countWaitingTransfers,
+  IS_FIRST_PART,
+  ORDER_OF_PARTS,
+  readTransfers,
+} from '../models/transfers';
 
 interface Context {
   actor: Actor;
@@ -32,9 +37,11 @@ async function decide(
   const { transferId } = await readPayment(tx, paymentId);
   const selectParts = tx
     .selectFrom('payments')
-    .selectAll()
+    .innerJoin('bills', 'bills.id', 'payments.billId')
+    .innerJoin('students', 'students.id', 'payments.studentId')
+    .selectAll('payments')
     .where('transferId', '=', transferId)
-    .orderBy('id');
+    .orderBy(ORDER_OF_PARTS);
   const bills = await lockBills(
     tx,
     (await selectParts.execute()).map(({ billId }) => billId),

@@ -11,12 +11,17 @@ const selectDue = prepared((db: Db, args: { studentId: string }) =>
   db
     .selectFrom('bills')
     .select((row) => [row.fn.countAll<number>().as('count'), TOTAL_OUTSTANDING.as('totalDue')])
+    .select(sql<number>`count(*) filter (where "pendingAmount" > 0)`.as('waiting'))
     .where('studentId', '=', args.studentId)
     .where(IS_OWED),
 );
 
-export async function billsDueFrom(db: Db, studentId: string): Promise<StudentHome['bills']> {
-  return (await selectDue(db, { studentId }))[0]!;
+export async function billsDueFrom(
+  db: Db,
+  studentId: string,
+): Promise<Pick<StudentHome, 'bills' | 'billsWaiting'>> {
+  const { waiting, ...bills } = (await selectDue(db, { studentId }))[0]!;
+  return { bills, billsWaiting: waiting };
 }
 
 export async function billsAttention(

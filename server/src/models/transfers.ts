@@ -7,6 +7,9 @@ import type { Db } from './store';
 /** Picks one payment from each transfer. */
 export const IS_FIRST_PART = sql<SqlBool>`id = "transferId"`;
 
+/** How a transfer's payments are listed, and their receipts numbered. */
+export const ORDER_OF_PARTS = sql`students."searchText", bills."dueDate", payments.id`;
+
 const WARNINGS_OF_A_KIND = 3;
 
 // The empty suffix keeps SQLite on the student's index, off the one that holds a whole day's payments.
@@ -65,9 +68,7 @@ export async function readTransfers(db: Db, ids: string[]): Promise<Transfer[]> 
   const payments = await selectPayments(db)
     .select('bills.outstanding as billOutstanding')
     .where('transferId', 'in', ids)
-    .orderBy('students.searchText')
-    .orderBy('bills.dueDate')
-    .orderBy('payments.id')
+    .orderBy(ORDER_OF_PARTS)
     .execute();
   const partsOf = groupBy(payments, ({ transferId }) => transferId);
   const warningsOf = await readWarnings(

@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 import { useT } from '../../../lib/i18n';
 import { useGo } from '../../../lib/routes';
 import { Card } from '../../ui/Card';
+import { Pill } from '../../ui/Pill';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 
 export function BillsCard({
-  home: { bills },
+  home: { bills, billsWaiting },
 }: {
   studentId: string;
   home: StudentHome;
@@ -25,6 +26,11 @@ export function BillsCard({
           {bills.count ? t('bill.unpaidCount', { n: bills.count }) : t('bill.nothingDue')}
         </Text>
       </Row>
+      {billsWaiting > 0 && (
+        <Row>
+          <Pill tone="gold" label={t('bill.waitingCount', { n: billsWaiting })} />
+        </Row>
+      )}
     </Card>
   );
 }

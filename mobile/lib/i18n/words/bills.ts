@@ -7,6 +7,7 @@ export const billsWords = {
   'bill.heading': ['Bill', 'Tagihan'],
   'bill.all': ['All bills', 'Semua tagihan'],
   'bill.none': ['No bills', 'Tidak ada tagihan'],
+  'bill.waitingCount': ['{{n}} awaiting confirmation', '{{n}} menunggu konfirmasi'],
   'bill.nothingDue': ['Nothing is due', 'Tidak ada yang harus dibayar'],
   'bill.count': ['{{n}} bills', '{{n}} tagihan'],
   'bill.count.one': ['1 bill', '1 tagihan'],
