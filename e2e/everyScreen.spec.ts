@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import AxeBuilder from '@axe-core/playwright';
 import { clientOf } from '../server/test/support/client';
+import { seriousFindings, watchConsole } from './findings';
 import { DEMO, expect, ok, signIn, test } from './support';
 
 // Read from the navigation's own files, so that a new screen is checked without being listed here.
@@ -39,23 +39,6 @@ async function fill(path, client, studentId) {
   expect(list, `the list that gives an id for ${path}`).toBeDefined();
   const record = (await client.get(list)).body.items?.[0];
   return record ? known.replace(':id', record.transferId ?? record.id) : null;
-}
-
-async function seriousFindings(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)} ${nodes[0].failureSummary}`);
-}
-
-function watchConsole(page, findings) {
-  page.on('console', (message) => {
-    if (['error', 'warning'].includes(message.type()))
-      findings.push(`${page.url()}: ${message.text()}`);
-  });
 }
 
 const LOOKS = [
