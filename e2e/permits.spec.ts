@@ -200,6 +200,17 @@ test('with no request waiting, an officer files a permit from the tab’s first 
   await expect(button(page, 'Send request')).toBeVisible();
 });
 
+test('a pass that was never opened still shows with no signal', async ({ page, school }) => {
+  const student = await school.addStudent();
+  const { id } = await file(school, student);
+  const fetched = page.waitForResponse(`**/permits/${id}`);
+  await signIn(page, school, await school.addAccount('student', student), 'permits');
+  await (await fetched).finished();
+  await page.context().setOffline(true);
+  await button(page, 'Show the gate pass').click();
+  await expect(text(page, 'Show this at the gate')).toBeVisible();
+});
+
 test('closing the history’s filters clears them', async ({ page, school }) => {
   const student = await school.addStudent();
   await file(school, student);

@@ -21,7 +21,7 @@ export function Overlays(): ReactElement {
             <Button
               grow
               kind="outline"
-              label={t('cancel')}
+              label={question.decline ?? t('cancel')}
               onPress={() => question.answer(false)}
             />
             <Button

@@ -11,6 +11,8 @@ export interface Question {
   message?: string;
   /** The label of the button that says yes. */
   action: string;
+  /** The label of the button that says no, where "Cancel" could be read as yes. */
+  decline?: string;
   danger?: boolean;
 }
 

@@ -43,7 +43,13 @@ function StudentPermits({ studentId }: { studentId: string }): ReactElement {
           {student && !isOwnOfSeveral && (
             <Text variant="title">{dotted(student.fullName, student.classGroup)}</Text>
           )}
-          {summary?.open && <OpenPermitCard permit={summary.open} now={now} />}
+          {summary?.open && (
+            <OpenPermitCard
+              key={summary.open.status + summary.open.expectedReturnAt}
+              permit={summary.open}
+              now={now}
+            />
+          )}
           {summary?.open === null && (
             <Banner tone="green" icon={IconCircleCheck} text={t('permit.noneOpen')} />
           )}

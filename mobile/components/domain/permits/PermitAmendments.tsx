@@ -24,7 +24,12 @@ export function PermitAmendments({ permit, now }: { permit: Permit; now: string 
 
   async function cancel(): Promise<void> {
     if (isAway) return setSheet('stayed');
-    const question = { title: t('permit.cancelTitle'), action: t('permit.cancel'), danger: true };
+    const question = {
+      title: t('permit.cancelTitle'),
+      action: t('permit.cancel'),
+      decline: t('permit.keep'),
+      danger: true,
+    };
     if (await ask(question)) await cancellation.mutateAsync({ params, body: {} });
   }
 

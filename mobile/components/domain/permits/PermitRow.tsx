@@ -80,9 +80,14 @@ export function PermitRow({
   return (
     <ListRow
       title={named ? dotted(permit.studentName, permit.classGroup) : type}
-      lines={[named ? dotted(type, permit.reason) : permit.reason, words.period(permit)]}
       onPress={() => go.to('Permit', { id: permit.id })}
     >
+      <Text variant="small" tone="grey" numberOfLines={2}>
+        {dotted(named && type, permit.reason)}
+      </Text>
+      <Text variant="small" tone="grey">
+        {words.period(permit)}
+      </Text>
       <Row wrap style={{ paddingTop: 4 }}>
         <PermitPill status={permit.status} />
         {Boolean(remark) && (

@@ -1,9 +1,10 @@
-import { isAwayOn, PERMIT_TYPES, type Permit, type PermitTally } from '@pondok/core';
+import { api, isAwayOn, PERMIT_TYPES, type Permit, type PermitTally } from '@pondok/core';
 import IconChartBar from '@tabler/icons-react-native/IconChartBar';
 import type { ReactElement } from 'react';
 import { useT } from '../../../lib/i18n';
 import { useDecimal } from '../../../lib/i18n/decimal';
 import { dotted, usePermitText } from '../../../lib/i18n/permitText';
+import { useReply } from '../../../lib/queries/hooks';
 import { useGo } from '../../../lib/routes';
 import type { Tone } from '../../../lib/theme';
 import { Button } from '../../ui/Button';
@@ -22,10 +23,14 @@ export function OpenPermitCard({ permit, now }: { permit: Permit; now: string })
   const t = useT();
   const go = useGo();
   const words = usePermitText();
+  // Fetched ahead, so that the pass opens at a gate with no signal.
+  useReply(api.getPermit, { params: { id: permit.id } }, { pollMs: false, fresh: true });
   return (
     <Card title={t(`permit.now.${whereabouts(permit, now)}`)} icon={PERMIT_ICONS[permit.type]}>
       <Column gap={0}>
-        <Text variant="strong">{dotted(t(`permit.type.${permit.type}`), permit.reason)}</Text>
+        <Text variant="strong" numberOfLines={3}>
+          {dotted(t(`permit.type.${permit.type}`), permit.reason)}
+        </Text>
         <Text>{words.period(permit)}</Text>
         <PermitLateness permit={permit} now={now} />
       </Column>

@@ -65,7 +65,7 @@ export function QueuedPermitCard({
         )
       }
     >
-      <Text>{dotted(t(`permit.type.${permit.type}`), permit.reason)}</Text>
+      <Text numberOfLines={4}>{dotted(t(`permit.type.${permit.type}`), permit.reason)}</Text>
       <Text variant="small">{words.period(permit)}</Text>
       <PermitExpiry permit={permit} now={now} />
       {who !== '' && (

@@ -95,6 +95,7 @@ export const permitsWords = {
   'permit.extend': ['Extend', 'Perpanjang'],
   'permit.newDeadline': ['New deadline', 'Batas kembali baru'],
   'permit.cancel': ['Cancel permit', 'Batalkan izin'],
+  'permit.keep': ['Keep it', 'Tidak'],
   'permit.cancelTitle': ['Cancel this permit?', 'Batalkan izin ini?'],
   'permit.stayedMessage': [
     'Only if the student never left. The permit will count as neither away nor late.',
