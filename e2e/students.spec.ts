@@ -37,3 +37,14 @@ test('recaps say that there are no classes only once that is known', async ({ pa
   release();
   await expect(text(page, 'No classes yet')).toBeVisible();
 });
+
+test('a grade sheet scrolls to a score that it refuses', async ({ page, school }) => {
+  for (let count = 0; count < 12; count += 1) await school.addStudent();
+  await signIn(page, school, school.admin, 'grade-sheet?classGroup=7A&subject=Fiqih&term=Genap');
+  const scores = page.getByLabel(/^Score of/);
+  await scores.last().fill('105');
+  await scores.first().fill('80');
+  await expect(scores.last()).not.toBeInViewport();
+  await button(page, 'Save grades').click();
+  await expect(text(page, 'Enter a whole score')).toBeInViewport();
+});

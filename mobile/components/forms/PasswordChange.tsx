@@ -26,7 +26,13 @@ export function PasswordChange({ onChanged }: { onChanged?: () => void }): React
         label={t('password.current')}
         autoComplete="current-password"
       />
-      <PasswordField form={form} name="next" label={t('password.next')} hint={t('password.hint')} />
+      <PasswordField
+        form={form}
+        name="next"
+        label={t('password.next')}
+        hint={t('password.hint')}
+        onSubmitEditing={form.submit}
+      />
       <Submit form={form} submitLabel={t('password.change')} />
     </>
   );

@@ -5,9 +5,11 @@ import { useField, type FieldProps } from '../../lib/forms';
 import { useT } from '../../lib/i18n';
 import { useStudent } from '../../lib/queries/students';
 import { useEnrolled, useRosterEntry, type Enrolled } from '../../lib/store/roster';
+import { useHasNoClasses } from '../domain/ClassFilter';
 import { Opener } from '../ui/Input';
 import { ListRow } from '../ui/ListRow';
 import { SearchSheet } from '../ui/SearchSheet';
+import { Empty } from '../ui/States';
 import { Labelled } from './Labelled';
 
 /** For staff: searches the active students on the device, so it needs no signal. */
@@ -30,6 +32,7 @@ export function StudentSheet({
     [students],
   );
   const words = searchWords(search);
+  const hasNoClasses = useHasNoClasses();
   return (
     <SearchSheet
       title={t('student')}
@@ -38,6 +41,7 @@ export function StudentSheet({
       onSearch={setSearch}
       onClose={onClose}
       items={index.filter(({ text }) => words.every((word) => text.includes(word)))}
+      placeholder={hasNoClasses && <Empty text={t('class.noRoster')} />}
       renderItem={({ student }) => (
         <ListRow
           flat

@@ -13,6 +13,8 @@ import { useFormats } from '../../lib/i18n/format';
 import { usePages } from '../../lib/queries/hooks';
 import { useGo } from '../../lib/routes';
 
+const SHORT_ROLES = { student: 'student', admin: 'account.admin', leader: 'role.leader' } as const;
+
 function AccountRow({
   user,
   opens,
@@ -45,10 +47,7 @@ export function AccountsScreen(): ReactElement {
   const [search, setSearch] = useState('');
   const [role, setRole] = useState<Role>();
   const q = search || undefined;
-  const roles = ROLES.map((value) => ({
-    value,
-    label: t(value === 'student' ? 'student' : `role.${value}`),
-  }));
+  const roles = ROLES.map((value) => ({ value, label: t(SHORT_ROLES[value]) }));
   return (
     <ListScreen
       pages={usePages(api.listUsers, { query: { q, role } }, { fleeting: !!q, keepPrevious: true })}

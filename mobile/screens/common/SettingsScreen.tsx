@@ -61,6 +61,7 @@ export function SettingsScreen(): ReactElement {
       <Card title={t('group.account')} icon={IconUser}>
         {role !== 'student' && <BiometricToggle />}
         <Button
+          needsSignal
           kind="outline"
           icon={IconKey}
           label={t('password.change')}

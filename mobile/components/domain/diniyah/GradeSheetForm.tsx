@@ -1,7 +1,7 @@
 import { api, scoreField, type GradeSheet, type GradeSheetKey } from '@pondok/core';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { z } from 'zod';
 import { useCheckedForm, useField, type Form } from '../../../lib/forms';
 import { useT } from '../../../lib/i18n';
@@ -9,6 +9,7 @@ import { useAction } from '../../../lib/queries/hooks';
 import { useGo } from '../../../lib/routes';
 import { toast } from '../../../lib/store/overlays';
 import { FormScreen } from '../../forms/FormScreen';
+import { useFaultyField } from '../../forms/revealErrors';
 import { ListRow } from '../../ui/ListRow';
 import { NumberInput, type NumberInputProps } from '../../ui/NumberInput';
 import { Text } from '../../ui/Text';
@@ -27,28 +28,30 @@ function ScoreRow({ form, student, ...input }: RowProps): ReactElement {
   const { onChange, error, state } = useField<number>(form, studentId);
   const typed = useWatch({ control: form.control, name: studentId });
   return (
-    <ListRow
-      title={fullName}
-      lines={[nis]}
-      trailing={
-        <NumberInput
-          label={t('diniyah.scoreOf', { name: fullName })}
-          value={typed === undefined ? score : typed}
-          onChange={onChange}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          style={styles.score}
-          {...state}
-          {...input}
-        />
-      }
-    >
-      {error && (
-        <Text variant="small" tone="red" role="alert">
-          {error}
-        </Text>
-      )}
-    </ListRow>
+    <View ref={useFaultyField(Boolean(error))}>
+      <ListRow
+        title={fullName}
+        lines={[nis]}
+        trailing={
+          <NumberInput
+            label={t('diniyah.scoreOf', { name: fullName })}
+            value={typed === undefined ? score : typed}
+            onChange={onChange}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            style={styles.score}
+            {...state}
+            {...input}
+          />
+        }
+      >
+        {error && (
+          <Text variant="small" tone="red" role="alert">
+            {error}
+          </Text>
+        )}
+      </ListRow>
+    </View>
   );
 }
 

@@ -67,6 +67,7 @@ export const settingsWords = {
   'account.edit': ['Edit account', 'Ubah akun'],
   'account.search': ['Search by name or email', 'Cari nama atau email'],
   'account.role': ['Role', 'Peran'],
+  'account.admin': ['Admin', 'Pengurus'],
   'account.students': ['Linked students', 'Santri yang tertaut'],
   'account.linkStudent': ['Link a student', 'Tautkan santri'],
   'account.activeHint': [
