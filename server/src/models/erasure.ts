@@ -1,4 +1,5 @@
 import { mediaUrlOf, type ErasurePreview } from '@pondok/core';
+import { sql } from 'kysely';
 import { BLANKS } from './personalText';
 import { endSessions } from './sessions';
 import type { Db, Tx } from './store';
@@ -49,7 +50,7 @@ export async function countPendingProofs(
   const { proofs } = await db
     .selectFrom('payments')
     .select((row) => row.fn.count<number>('proofUrl').distinct().as('proofs'))
-    .where('status', '=', 'pending')
+    .where('status', '=', sql.lit('pending' as const))
     .where('submittedBy', '=', userId)
     .executeTakeFirstOrThrow();
   return proofs;

@@ -25,6 +25,7 @@ export const studentIndexes = statements(`
   create index payments_by_student on payments (
     "studentId", "submittedAt", id, status, "transferDate", amount, "claimedAmount"
   );
+  create index payments_waiting on payments ("submittedBy", status, "proofUrl") where status = 'pending';
 
   drop index permits_by_student;
   create index permits_by_student on permits (
