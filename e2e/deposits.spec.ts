@@ -145,7 +145,12 @@ test('a mistake is corrected and stays in the history, and juz are brought in', 
     .last()
     .click();
   await button(page, 'Void').click();
+  await page.mouse.click(180, 10);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await button(page, 'Void').click();
   await field(page, 'Reason').fill('Wrong student');
+  // Once something is typed, a tap beside the sheet no longer closes it.
+  await page.mouse.click(180, 10);
   await button(page, 'Void deposit').click();
   await expect(text(page, /Voided by .*Wrong student/)).toBeVisible();
 

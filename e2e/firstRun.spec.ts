@@ -7,6 +7,8 @@ test('a new school records its first deposit, and has it after a restart', async
   let server = await spawnServer(database.env);
   try {
     await page.goto(/http\S+setup\S+/.exec(server.output())[0]);
+    await button(page, 'Set up and sign in').click();
+    await expect(field(page, 'School name')).toBeInViewport();
     await field(page, 'School name').fill('Pondok Uji');
     await field(page, 'Latitude').fill('-6,92');
     await field(page, 'Longitude').fill('107.6');

@@ -9,6 +9,7 @@ import { SPACE } from '../../lib/theme';
 import { Screen } from '../layout/Screen';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { useHoldSheet } from '../ui/Sheet';
 import { FaultyFields, useRevealErrors } from './revealErrors';
 
 interface SubmitProps<Values extends FieldValues> {
@@ -25,7 +26,8 @@ export function Submit<Values extends FieldValues>({
   kind,
 }: SubmitProps<Values>): ReactElement {
   const t = useT();
-  const { isValid } = useFormState({ control: form.control });
+  const { isValid, dirtyFields } = useFormState({ control: form.control });
+  useHoldSheet(Object.keys(dirtyFields).length > 0);
   const isMended = isValid && !form.failure?.error;
   return (
     <>

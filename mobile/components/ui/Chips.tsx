@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { RADIUS, themedStyles, TOUCH, useColors } from '../../lib/theme';
+import { RADIUS, themedStyles, TOUCH, useColors, useIsWide } from '../../lib/theme';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
@@ -92,6 +92,7 @@ export function Chips<Value>({
   fill,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
+  const isWide = useIsWide();
   return (
     <View role="radiogroup" aria-label={label} style={fill ? styles.filled : styles.wrapping}>
       {options.map((option) => (
@@ -103,7 +104,7 @@ export function Chips<Value>({
           onPress={() => onChange(option.value)}
           disabled={disabled}
           grow={fill}
-          crowded={fill && options.length > 2}
+          crowded={Boolean(fill) && options.length > 2 && !isWide}
         />
       ))}
     </View>

@@ -1,6 +1,14 @@
 import IconX from '@tabler/icons-react-native/IconX';
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../lib/i18n';
 import { RADIUS, SPACE, themedStyles, useIsWide } from '../../lib/theme';
@@ -17,12 +25,21 @@ interface Props {
   children: ReactNode;
 }
 
+const HoldSheet = createContext<((isHeld: boolean) => void) | null>(null);
+
+/** Keeps a stray tap beside the sheet, such as one meant for the keyboard, from losing what was typed. */
+export function useHoldSheet(hasInput: boolean): void {
+  const hold = use(HoldSheet);
+  useEffect(() => hold?.(hasInput), [hold, hasInput]);
+}
+
 /** Open while it is rendered. */
 export function Sheet({ title, onClose, tall, children }: Props): ReactElement {
   const t = useT();
   const styles = useStyles();
   const isWide = useIsWide();
   const { top, bottom } = useSafeAreaInsets();
+  const [isHeld, setHeld] = useState(false);
   return (
     <Modal
       transparent
@@ -35,7 +52,12 @@ export function Sheet({ title, onClose, tall, children }: Props): ReactElement {
         behavior="padding"
         style={[styles.scrim, isWide && styles.centred, { paddingTop: top + 24 }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={isHeld ? Keyboard.dismiss : onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <View
           style={[
             styles.sheet,
@@ -54,7 +76,7 @@ export function Sheet({ title, onClose, tall, children }: Props): ReactElement {
             <View style={[styles.content, styles.tall]}>{children}</View>
           ) : (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
+              <HoldSheet value={setHeld}>{children}</HoldSheet>
             </ScrollView>
           )}
         </View>

@@ -37,7 +37,7 @@ export function SetupScreen({ code }: { code: string }): ReactElement {
   // The link was used already.
   if (setupNeeded === false) return <SignInScreen />;
   return (
-    <Gate subtitle={t('setup.title')}>
+    <Gate subtitle={t('setup.title')} failure={form.failure}>
       <SchoolPlaceFields form={form} />
       <Text variant="title" tone="green" role="heading">
         {t('setup.admin')}

@@ -1,5 +1,4 @@
 import { api } from '@pondok/core';
-import IconPlus from '@tabler/icons-react-native/IconPlus';
 import { useState, type ReactElement } from 'react';
 import { Avatar } from '../../components/domain/Avatar';
 import { ClassFilter } from '../../components/domain/ClassFilter';
@@ -8,6 +7,7 @@ import { Button } from '../../components/ui/Button';
 import { SearchBox } from '../../components/ui/Input';
 import { ListRow } from '../../components/ui/ListRow';
 import { Pill } from '../../components/ui/Pill';
+import { Row } from '../../components/ui/Stack';
 import { useT } from '../../lib/i18n';
 import { useStudents } from '../../lib/queries/students';
 import { useGo } from '../../lib/routes';
@@ -25,12 +25,20 @@ export function StudentsScreen(): ReactElement {
       empty={t(search || classGroup ? 'noMatches' : 'students.empty')}
       footer={
         useMay(api.addStudent) && (
-          <Button
-            needsSignal
-            icon={IconPlus}
-            label={t('students.add')}
-            onPress={() => go.to('StudentEditor')}
-          />
+          <Row>
+            <Button
+              grow
+              kind="outline"
+              label={t('import.title')}
+              onPress={() => go.to('RosterImport')}
+            />
+            <Button
+              grow
+              needsSignal
+              label={t('students.add')}
+              onPress={() => go.to('StudentEditor')}
+            />
+          </Row>
         )
       }
       header={
