@@ -8,6 +8,9 @@ import { RADIUS, TOUCH, useColors, useIsCramped, type Colors } from '../../lib/t
 import { Text } from './Text';
 import { Touch } from './Touch';
 
+/** What ends sooner needs no spinner, and drawing one would only hold up its result. */
+const SPINNER_DELAY_MS = 100;
+
 type Kind = 'primary' | 'gold' | 'outline' | 'danger' | 'plain';
 
 function paintOf(colors: Colors, kind: Kind): { ground: string; ink: string; edge?: string } {
@@ -52,14 +55,17 @@ export function Button({
   const pending = useRef(false);
   async function press(): Promise<void> {
     if (pending.current) return;
+    let spinner: ReturnType<typeof setTimeout> | undefined;
     try {
       const outcome = onPress();
       if (!(outcome instanceof Promise)) return;
-      setBusy((pending.current = true));
+      pending.current = true;
+      spinner = setTimeout(() => setBusy(true), SPINNER_DELAY_MS);
       await outcome;
     } catch (error) {
       toast(errorText(error), { isError: true });
     } finally {
+      clearTimeout(spinner);
       setBusy((pending.current = false));
     }
   }

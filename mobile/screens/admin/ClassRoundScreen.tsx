@@ -2,7 +2,7 @@ import { check, newDepositSchema, suggestPassage } from '@pondok/core';
 import IconAward from '@tabler/icons-react-native/IconAward';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconUsers from '@tabler/icons-react-native/IconUsers';
-import { useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { JuzCelebration } from '../../components/domain/memorisation/JuzCelebration';
 import { NoClasses } from '../../components/domain/memorisation/NoClasses';
@@ -60,6 +60,17 @@ function LastSaved({ round: { lastSaved, undo } }: { round: Round }): ReactEleme
   );
 }
 
+/** Drawn after the saved line and the next student, which the teacher is waiting for. */
+function RoundTitle({ classGroup, round }: { classGroup: string; round: Round }): null {
+  const t = useT();
+  const { roster, hasRecited } = round;
+  const tally = t('round.tally', { done: roster.filter(hasRecited).length, total: roster.length });
+  // The header cuts off the end of a long title, and the tally matters more than the class.
+  const title = classGroup.length > 6 ? `${tally} · ${classGroup}` : `${classGroup} · ${tally}`;
+  useTitle(useDeferredValue(title));
+  return null;
+}
+
 function RoundOfClass({
   classGroup,
   onChangeClass,
@@ -84,12 +95,6 @@ function RoundOfClass({
     turn,
     onChange: (changes: Partial<Turn>) => setEdits({ ...turn, ...changes, key: turnKey }),
   };
-  const tally = t('round.tally', {
-    done: roster.filter(round.hasRecited).length,
-    total: roster.length,
-  });
-  // The header cuts off the end of a long title, and the tally matters more than the class.
-  useTitle(classGroup.length > 6 ? `${tally} · ${classGroup}` : `${classGroup} · ${tally}`);
 
   const changeClass = { label: t('round.changeClass'), onPress: onChangeClass };
 
@@ -108,6 +113,7 @@ function RoundOfClass({
 
   return (
     <Screen scrollRef={scroll} footer={props && <TurnButtons {...props} onSave={save} />}>
+      <RoundTitle classGroup={classGroup} round={round} />
       {round.lastSaved ? (
         <LastSaved round={round} />
       ) : (

@@ -1,6 +1,13 @@
 import IconCircle from '@tabler/icons-react-native/IconCircle';
 import IconCircleCheckFilled from '@tabler/icons-react-native/IconCircleCheckFilled';
-import { memo, useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+} from 'react';
 import type { Round } from '../../../lib/classRound';
 import { useT } from '../../../lib/i18n';
 import { useDepositQueue } from '../../../lib/store/depositQueue';
@@ -59,11 +66,13 @@ export function RoundRoster({
     latest.current = { round, onTaken };
   });
   const take = useCallback((id: string) => {
-    const { roster, take: takeNext } = latest.current.round;
-    takeNext(roster.find((student) => student.id === id)!);
+    const { round: now } = latest.current;
+    now.take(now.roster.find((student) => student.id === id)!);
     latest.current.onTaken();
   }, []);
-  const entries = useDepositQueue((queue) => queue.entries);
+  // The roster is below the fold, so it follows a save by a frame.
+  const entries = useDeferredValue(useDepositQueue((queue) => queue.entries));
+  const { roster, isAway, hasRecited } = useDeferredValue(round);
   const waiting = new Set(
     entries
       .filter(({ undo, refusal }) => !undo && !refusal)
@@ -72,15 +81,15 @@ export function RoundRoster({
   return (
     <Card>
       <Column gap={0}>
-        {round.roster.map((student) => {
+        {roster.map((student) => {
           const heard = waiting.has(student.id) ? 'waiting' : 'recited';
-          const unheard = round.isAway(student) ? 'away' : 'notYet';
+          const unheard = isAway(student) ? 'away' : 'notYet';
           return (
             <RosterRow
               key={student.id}
               id={student.id}
               name={student.fullName}
-              standing={round.hasRecited(student) ? heard : unheard}
+              standing={hasRecited(student) ? heard : unheard}
               onTake={take}
             />
           );

@@ -3,10 +3,11 @@ import {
   DEPOSIT_TYPES,
   describePassage,
   type DepositGrade,
+  type DepositType,
   type Passage,
   type RosterEntry,
 } from '@pondok/core';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import type { Round } from '../../../lib/classRound';
 import { problemText, useT } from '../../../lib/i18n';
 import { Labelled } from '../../forms/Labelled';
@@ -36,6 +37,16 @@ interface Props {
   onChange: (changes: Partial<Turn>) => void;
 }
 
+// Memoised, since the type stays the same from student to student.
+const TypeChips = memo(function TypeChips(choice: {
+  value: DepositType;
+  onChange: (type: DepositType) => void;
+}): ReactElement {
+  const t = useT();
+  const options = DEPOSIT_TYPES.map((value) => ({ value, label: t(`deposit.${value}`) }));
+  return <Chips fill label={t('type')} options={options} {...choice} />;
+});
+
 export function TurnCard({ round, student, turn, onChange }: Props): ReactElement {
   const t = useT();
   const [isAdjusting, setAdjusting] = useState(false);
@@ -63,13 +74,7 @@ export function TurnCard({ round, student, turn, onChange }: Props): ReactElemen
         </Column>
         {round.isAway(student) && <Pill tone="blue" label={t('round.away')} />}
       </Row>
-      <Chips
-        fill
-        label={t('type')}
-        options={DEPOSIT_TYPES.map((value) => ({ value, label: t(`deposit.${value}`) }))}
-        value={round.type}
-        onChange={round.setType}
-      />
+      <TypeChips value={round.type} onChange={round.setType} />
       {isWhole(passage) && (
         <Touch
           aria-label={`${describePassage(passage)}. ${t('round.adjust')}`}
