@@ -5,7 +5,7 @@ import IconUsers from '@tabler/icons-react-native/IconUsers';
 import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { JuzCelebration } from '../../components/domain/memorisation/JuzCelebration';
-import { NoClasses } from '../../components/domain/memorisation/NoClasses';
+import { NoClasses } from '../../components/domain/NoClasses';
 import { QueueBanner } from '../../components/domain/memorisation/QueueBanner';
 import { RoundRoster } from '../../components/domain/memorisation/RoundRoster';
 import { TurnButtons, TurnCard, type Turn } from '../../components/domain/memorisation/RoundTurn';
@@ -81,7 +81,7 @@ function RoundOfClass({
   const t = useT();
   const { juzTable } = useSchool();
   const round = useClassRound(classGroup);
-  const { current: student, type, roster } = round;
+  const { current: student, type } = round;
   const scroll = useRef<ScrollView>(null);
   // What was set for one student and type never carries over to the next.
   const turnKey = `${student?.id} ${type} ${round.saves}`;

@@ -13,21 +13,31 @@ import { MenuContext } from '../../lib/routes';
 import { useUser } from '../../lib/store/account';
 
 const GROUPS = ['learning', 'money', 'school', 'account'] as const;
+/** Up to two rows need no headings, which would push a family's few tiles off the screen. */
+const FEW_TILES = 6;
 
 export function MoreScreen(): ReactElement {
   const t = useT();
   const { fullName, role, email } = useUser();
   const { menu } = use(MenuContext);
+  const groups = GROUPS.map((name) => ({
+    name,
+    tiles: menu.filter(({ group }) => group === name),
+  })).filter(({ tiles }) => tiles.length > 0);
   return (
     <Screen>
-      {GROUPS.filter((name) => menu.some(({ group }) => group === name)).map((name) => (
-        <Column key={name}>
-          <Text variant="strong" tone="green" role="heading">
-            {t(`group.${name}`)}
-          </Text>
-          <Tiles tiles={menu.filter(({ group }) => group === name)} />
-        </Column>
-      ))}
+      {menu.length <= FEW_TILES ? (
+        <Tiles tiles={groups.flatMap(({ tiles }) => tiles)} />
+      ) : (
+        groups.map(({ name, tiles }) => (
+          <Column key={name}>
+            <Text variant="strong" tone="green" role="heading">
+              {t(`group.${name}`)}
+            </Text>
+            <Tiles tiles={tiles} />
+          </Column>
+        ))
+      )}
       <Card>
         <ListRow
           flat

@@ -43,7 +43,8 @@ function PocketOf({ studentId }: { studentId: string }): ReactElement {
         header={
           <>
             <ChildSwitcher />
-            <BalanceCard studentId={studentId} />
+            {/* Where nothing could be loaded, the list says so for both. */}
+            {(pages.items || !pages.error) && <BalanceCard studentId={studentId} />}
             {mayPost && Boolean(pages.items?.length) && (
               <Text variant="small" tone="grey">
                 {t('pocket.undoHint')}

@@ -15,7 +15,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/domain/Avatar';
 import { useClassOptions } from '../../components/domain/ClassFilter';
-import { NoClasses } from '../../components/domain/memorisation/NoClasses';
+import { NoClasses } from '../../components/domain/NoClasses';
 import { QueueBanner } from '../../components/domain/memorisation/QueueBanner';
 import { Labelled } from '../../components/forms/Labelled';
 import { ListScreen, wholeList } from '../../components/layout/ListScreen';

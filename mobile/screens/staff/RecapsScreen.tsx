@@ -1,6 +1,7 @@
 import { monthAt } from '@pondok/core';
 import { useState, type ReactElement } from 'react';
-import { useClassOptions, useHasNoClasses } from '../../components/domain/ClassFilter';
+import { useClassOptions } from '../../components/domain/ClassFilter';
+import { NoClasses } from '../../components/domain/NoClasses';
 import {
   AttendanceRecap,
   RECAP_KINDS,
@@ -11,16 +12,13 @@ import { Screen } from '../../components/layout/Screen';
 import { Chips } from '../../components/ui/Chips';
 import { Select } from '../../components/ui/Input';
 import { MonthStepper } from '../../components/ui/MonthStepper';
-import { Empty, Pending } from '../../components/ui/States';
 import { useT } from '../../lib/i18n';
 import { useSchool } from '../../lib/store/account';
-import { syncRosters } from '../../lib/store/roster';
 import { useNow } from '../../lib/useNow';
 
 export function RecapsScreen(): ReactElement {
   const t = useT();
   const classes = useClassOptions();
-  const hasNoClasses = useHasNoClasses();
   const [kind, setKind] = useState<RecapKind>('recitation');
   const [month, setMonth] = useState(monthAt(useSchool(), useNow()));
   const [chosenClass, setClass] = useState<string>();
@@ -30,11 +28,7 @@ export function RecapsScreen(): ReactElement {
   if (!classGroup)
     return (
       <Screen>
-        {hasNoClasses ? (
-          <Empty text={t('class.noRoster')} />
-        ) : (
-          <Pending error={null} refetch={() => syncRosters('now')} />
-        )}
+        <NoClasses />
       </Screen>
     );
   return (

@@ -2,13 +2,13 @@ import { api } from '@pondok/core';
 import IconCloudOff from '@tabler/icons-react-native/IconCloudOff';
 import IconUsers from '@tabler/icons-react-native/IconUsers';
 import type { ReactElement } from 'react';
-import { useT } from '../../../lib/i18n';
-import { useGo } from '../../../lib/routes';
-import { useMay } from '../../../lib/store/account';
-import { useIsOnline } from '../../../lib/store/connection';
-import { syncRosters, useRosters } from '../../../lib/store/roster';
-import { Button } from '../../ui/Button';
-import { Empty, Pending } from '../../ui/States';
+import { useT } from '../../lib/i18n';
+import { useGo } from '../../lib/routes';
+import { useMay } from '../../lib/store/account';
+import { useIsOnline } from '../../lib/store/connection';
+import { syncRosters, useRosters } from '../../lib/store/roster';
+import { Button } from '../ui/Button';
+import { Empty, Pending } from '../ui/States';
 
 /** Stands in for the classes: they are on their way, out of reach, or yet to be made. */
 export function NoClasses(): ReactElement {
