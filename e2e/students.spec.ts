@@ -33,9 +33,9 @@ test('recaps say that there are no classes only once that is known', async ({ pa
   await page.route('**/classes', (route) => held.then(() => route.continue()));
   await signIn(page, school, school.admin, 'recaps');
   await expect(page.getByRole('progressbar').last()).toBeVisible();
-  await expect(text(page, 'No classes yet')).toBeHidden();
+  await expect(text(page, 'No students yet')).toBeHidden();
   release();
-  await expect(text(page, 'No classes yet')).toBeVisible();
+  await expect(text(page, 'No students yet')).toBeVisible();
 });
 
 test('a grade sheet scrolls to a score that it refuses', async ({ page, school }) => {
