@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import Sqlite from 'better-sqlite3';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { ok, peopleOf } from './support/client';
 import { emptyHome, inDatabase, serverProcess } from './support/operations';
@@ -37,4 +38,14 @@ test.each(readdirSync(FOLDER))('a school stored as %s opens whole', async (file)
   expect(deposit).toMatchObject({ surah: 78, endSurah: 114, note: 'Lancar' });
   const { juz } = await ok(admin.get(`/students/${deposit.studentId}/memorisation`));
   expect(juz[29].status).toBe('completed');
+});
+
+test('a query that ran before a migration sees the columns it adds', async () => {
+  await inDatabase(await emptyHome(), async ({ db, alone }) => {
+    const read = () => db.selectFrom('sample').selectAll().execute();
+    await alone((writer) => sql`create table sample as select 1 as first`.execute(writer));
+    expect(await read()).toEqual([{ first: 1 }]);
+    await alone((writer) => sql`alter table sample add second integer default 2`.execute(writer));
+    expect(await read()).toEqual([{ first: 1, second: 2 }]);
+  });
 });

@@ -29,6 +29,17 @@ class TransactionalAdapter extends SqliteAdapter {
 
 type Runner = (parameters: readonly unknown[]) => QueryResult<unknown>;
 
+/** Rows are read as arrays: building the objects here is faster than in the native module. */
+function rowMakerFor(statement: Statement): (values: unknown[]) => object {
+  const names = statement.columns().map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name) => [name, null as unknown]));
+  return (values) => {
+    const row = { ...blank };
+    for (let index = 0; index < names.length; index++) row[names[index]!] = values[index];
+    return row;
+  };
+}
+
 function runnerFor(statement: Statement): Runner {
   if (!statement.reader) {
     return (parameters) => ({
@@ -36,22 +47,17 @@ function runnerFor(statement: Statement): Runner {
       numAffectedRows: BigInt(statement.run(parameters).changes),
     });
   }
-  // Rows are read as arrays: building the objects here is faster than in the native module.
-  const names = statement
-    .raw()
-    .columns()
-    .map(({ name }) => name);
-  const blank = Object.fromEntries(names.map((name) => [name, null as unknown]));
-  function toRow(values: unknown[]): object {
-    const row = { ...blank };
-    for (let index = 0; index < names.length; index++) row[names[index]!] = values[index];
-    return row;
-  }
-  return (parameters) => ({ rows: (statement.all(parameters) as unknown[][]).map(toRow) });
+  statement.raw();
+  let toRow: ReturnType<typeof rowMakerFor> | undefined;
+  return (parameters) => {
+    const rows = statement.all(parameters) as unknown[][];
+    // Only by running does a statement learn of a migration made on the other connection.
+    toRow ??= rowMakerFor(statement);
+    return { rows: rows.map(toRow) };
+  };
 }
 
-function cachingConnection(database: Database): DatabaseConnection {
-  const runners = new Map<string, Runner>();
+function cachingConnection(database: Database, runners: Map<string, Runner>): DatabaseConnection {
   return {
     async executeQuery<Row>({ sql, parameters }: { sql: string; parameters: readonly unknown[] }) {
       let run = runners.get(sql);
@@ -69,10 +75,12 @@ function cachingConnection(database: Database): DatabaseConnection {
 }
 
 /** Kysely's SQLite dialect with cached statements and no mutex: the store orders the writes. */
-export function sqliteDialect(database: Database): Dialect {
-  const connection = cachingConnection(database);
+export function sqliteDialect(database: Database): Dialect & { forgetStatements: () => void } {
+  const runners = new Map<string, Runner>();
+  const connection = cachingConnection(database, runners);
   const nothing = async (): Promise<void> => {};
   return {
+    forgetStatements: () => runners.clear(),
     createAdapter: () => new TransactionalAdapter(),
     createQueryCompiler: () => new LocklessCompiler(),
     createIntrospector: (db) => new SqliteIntrospector(db),

@@ -28,13 +28,18 @@ export function openSqliteStore(file: string): Store {
   writing.pragma('temp_store = MEMORY');
   // A second connection sees only what is committed; a database in memory can have just one.
   const reading = file === IN_MEMORY ? writing : new Sqlite(file, { readonly: true });
-  const writer = new Kysely<Tables>({ dialect: sqliteDialect(writing) });
+  const dialects = [sqliteDialect(writing), sqliteDialect(reading)] as const;
+  const writer = new Kysely<Tables>({ dialect: dialects[0] });
   const queue = groupCommit(writing, file === IN_MEMORY ? () => {} : requireSameFile(file));
   return {
     engine: 'sqlite',
-    db: new Kysely<Tables>({ dialect: sqliteDialect(reading) }),
+    db: new Kysely<Tables>({ dialect: dialects[1] }),
     write: (work) => queue.inTransaction(() => work(writer as Tx)),
-    alone: (work) => queue.alone(() => work(writer)),
+    // This is where the schema changes, and a cached statement would keep its old column names.
+    alone: (work) =>
+      queue.alone(() =>
+        work(writer).finally(() => dialects.forEach((each) => each.forgetStatements())),
+      ),
     close: () =>
       queue.alone(async () => {
         reading.close();
