@@ -135,6 +135,19 @@ test('an email and an NIS are each taken once', async () => {
   expect((await admin.patch(`/users/${leader.user.id}`, { email: ADMIN.email })).status).toBe(409);
 });
 
+test('a class typed in other letter case joins the class that exists', async () => {
+  const { admin, addStudent } = await startSchool();
+  const move = async ({ id }, classGroup) =>
+    (await ok(admin.patch(`/students/${id}`, { classGroup }))).classGroup;
+  const first = await addStudent({ classGroup: 'ula 1' });
+  expect(await move(first, 'Ula 1')).toBe('Ula 1');
+  expect((await addStudent({ classGroup: 'ULA  1' })).classGroup).toBe('Ula 1');
+  expect(await move(await addStudent(), 'ula 1')).toBe('Ula 1');
+  const session = { classGroup: 'ula 1', subject: 'Fiqih', date: '2026-01-05' };
+  const { id } = await ok(admin.post('/sessions', session));
+  expect((await ok(admin.get(`/sessions/${id}/roll`))).items).toHaveLength(3);
+});
+
 test('student search forgives case and accents, and takes wildcards as text', async () => {
   const { admin, addStudent } = await startSchool();
   const student = await addStudent({ fullName: "Nur'aini Zaé", nis: '0024' });

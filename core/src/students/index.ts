@@ -12,6 +12,7 @@ import {
   searchFilter,
 } from '../contract/fields';
 import { juzField } from '../memorisation/deposit';
+import { foldText } from '../text';
 
 export const studentsProblems = {
   nis_taken: [409, 'Another student has this NIS'],
@@ -45,6 +46,10 @@ export const studentFields = z.object({
   currentJuz: juzField.optional(),
 });
 export type StudentFields = z.output<typeof studentFields>;
+
+export function studentSearchText(fullName: string, nis: string): string {
+  return foldText(`${fullName} ${nis}`);
+}
 
 export const studentsApi = {
   listStudents: endpoint({

@@ -1,11 +1,4 @@
-import {
-  api,
-  DEFAULT_STARTING_JUZ,
-  foldText,
-  GENDERS,
-  JUZ_NUMBERS,
-  type Student,
-} from '@pondok/core';
+import { api, DEFAULT_STARTING_JUZ, GENDERS, JUZ_NUMBERS, type Student } from '@pondok/core';
 import type { ReactElement } from 'react';
 import { ChipsField, PickerField, ToggleField } from '../../components/forms/ChoiceFields';
 import { FormScreen } from '../../components/forms/FormScreen';
@@ -38,11 +31,7 @@ function StudentForm({ student }: { student?: Student }): ReactElement {
           active: true,
           currentJuz: DEFAULT_STARTING_JUZ,
         },
-    async onSubmit(fields) {
-      // "7a" means 7A, not a class of its own.
-      const known = classes.find((name) => foldText(name) === foldText(fields.classGroup));
-      const isKept = fields.classGroup === student?.classGroup;
-      const body = { ...fields, classGroup: known && !isKept ? known : fields.classGroup };
+    async onSubmit(body) {
       const { id } = await (student
         ? edit.mutateAsync({ params: { id: student.id }, body })
         : add.mutateAsync({ body }));

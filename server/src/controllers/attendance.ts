@@ -13,6 +13,7 @@ import { Repeated, type Actor, type Answer, type Call } from '../lib/call';
 import { chunksOf } from '../lib/chunks';
 import { newId } from '../lib/ids';
 import { found } from '../lib/refusal';
+import { spellClass } from '../models/classNames';
 import {
   lastForEachStudent,
   requireAmong,
@@ -96,9 +97,10 @@ export function addSession({
 }: Call<typeof api.addSession>): Answer<typeof api.addSession> {
   const id = body.id ?? newId();
   return store.write(async (tx) => {
+    const classGroup = await spellClass(tx, body.classGroup);
     const inserted = await tx
       .insertInto('diniyahSessions')
-      .values({ ...body, id, createdBy: actor.id, createdAt: now })
+      .values({ ...body, classGroup, id, createdBy: actor.id, createdAt: now })
       .onConflict((conflict) => conflict.doNothing())
       .returningAll()
       .executeTakeFirst();

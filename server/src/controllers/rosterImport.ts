@@ -12,6 +12,7 @@ import type { Answer, Call } from '../lib/call';
 import { mapInSlices } from '../lib/chunks';
 import { rosterError, type RosterReading } from '../lib/roster/readRoster';
 import { spreadsheet } from '../lib/spreadsheet';
+import { classSpeller } from '../models/classNames';
 import { readEveryPage, readPage } from '../models/paging';
 import type { Db } from '../models/store';
 import { newStudentRow } from '../models/students';
@@ -49,16 +50,6 @@ function lostZeros(strangers: RosterReading['entries'], unlisted: Known[]): Rost
     const stored = storedNis.get(keyOf(entry.student));
     return stored ? [rosterError(entry, 'roster_zeros_lost', 'nis', stored)] : [];
   });
-}
-
-/** "Ula 1" and "ULA 1" are one class, spelled as the school or else the file first had it. */
-function classSpeller(known: Known[]): (classGroup: string) => string {
-  const spellings = new Map(known.map(({ classGroup }) => [classGroup.toLowerCase(), classGroup]));
-  return (classGroup) => {
-    const key = classGroup.toLowerCase();
-    if (!spellings.has(key)) spellings.set(key, classGroup);
-    return spellings.get(key)!;
-  };
 }
 
 function changesFrom(students: RosterStudent[], known: Known[]): Change[] {

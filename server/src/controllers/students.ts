@@ -1,6 +1,7 @@
 import { instantOf, type api } from '@pondok/core';
 import { Repeated, type Answer, type Call } from '../lib/call';
 import { Refusal } from '../lib/refusal';
+import { spellClass } from '../models/classNames';
 import { containsWords, matching, visibleTo } from '../models/filters';
 import { mapPage, readPage } from '../models/paging';
 import { isRepeat } from '../models/repeats';
@@ -52,8 +53,9 @@ export function addStudent({
   body,
   now,
 }: Call<typeof api.addStudent>): Answer<typeof api.addStudent> {
-  const row = newStudentRow(school, body, actor.id, now);
   return store.write(async (tx) => {
+    const classGroup = await spellClass(tx, body.classGroup);
+    const row = newStudentRow(school, { ...body, classGroup }, actor.id, now);
     const inserted = await tx
       .insertInto('students')
       .values(row)
@@ -75,7 +77,7 @@ export function editStudent({
   body,
 }: Call<typeof api.editStudent>): Answer<typeof api.editStudent> {
   return store.write(async (tx) => {
-    const { id } = await lockStudent(tx, params.id);
+    const { id, classGroup } = await lockStudent(tx, params.id);
     const details = { ...(await readStudent(tx, id)), ...body };
     const holder = await tx
       .selectFrom('students')
@@ -83,6 +85,8 @@ export function editStudent({
       .where('nis', '=', details.nis)
       .executeTakeFirst();
     if (holder && holder.id !== id) throw Refusal.ofField('nis', 'nis_taken');
+    if (details.classGroup !== classGroup)
+      details.classGroup = await spellClass(tx, details.classGroup, id);
     await updateStudent(tx, id, details);
     if (body.currentJuz) {
       await saveStanding(

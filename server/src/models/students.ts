@@ -1,7 +1,7 @@
 import {
   DEFAULT_STARTING_JUZ,
-  foldText,
   standingFrom,
+  studentSearchText,
   type ProgressBasis,
   type Student,
   type StudentFields,
@@ -31,10 +31,6 @@ type ListedRow = Pick<StudentRow, (typeof STUDENT_COLUMNS)[number]>;
 
 export function toStudent({ searchText: _, ...row }: ListedRow): Student {
   return { ...row, active: row.active === 1 };
-}
-
-export function studentSearchText(fullName: string, nis: string): string {
-  return foldText(`${fullName} ${nis}`);
 }
 
 export async function readStudent(db: Db, id: string): Promise<Student> {
