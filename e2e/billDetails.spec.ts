@@ -132,3 +132,23 @@ test('one student’s extra bill is not taken for tuition, and its run can be vo
   await button(page, 'Void these bills').click();
   await expect(text(page, '1 voided, 0 kept')).toBeVisible();
 });
+
+test('a discount ends only after a question', async ({ page, school }) => {
+  const { id: studentId, fullName } = await school.addStudent();
+  await ok(school.admin.put('/discounts', { studentId, kind: 'percent', value: 50 }));
+  await signIn(page, school, school.admin, 'discounts');
+  await text(page, fullName).click();
+  await button(page, 'End this discount').click();
+  await expect(text(page, 'Bills already issued stay as they are')).toBeVisible();
+  expect(await school.admin.all('/discounts')).toHaveLength(1);
+  await button(page, 'End this discount').click();
+  await expect(text(page, 'No discounts')).toBeVisible();
+});
+
+test('a search of the finance recap shows its result under the box', async ({ page, school }) => {
+  await billedFamily(school, 2);
+  await signIn(page, school, await school.addAccount('leader'), 'finance');
+  await field(page, 'Name or NIS').fill('002');
+  await expect(text(page, 'Santri 001')).toBeHidden();
+  await expect(text(page, 'Santri 002')).toBeInViewport();
+});

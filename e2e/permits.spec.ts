@@ -211,6 +211,33 @@ test('a pass that was never opened still shows with no signal', async ({ page, s
   await expect(text(page, 'Show this at the gate')).toBeVisible();
 });
 
+test('the away board is searched with no signal', async ({ page, school }) => {
+  await file(school, await school.addStudent({ fullName: 'Nur’aini', classGroup: '8B' }));
+  await file(school, await school.addStudent({ fullName: 'Zaid' }));
+  await signIn(page, school, school.admin, 'away');
+  await expect(text(page, 'Zaid')).toBeVisible();
+  await page.context().setOffline(true);
+  await field(page, 'Name or NIS').fill('nuraini');
+  await expect(text(page, 'Zaid')).toBeHidden();
+  await expect(text(page, 'Nur’aini')).toBeVisible();
+  await field(page, 'Class').selectOption('7A');
+  await expect(text(page, 'Nothing matches')).toBeVisible();
+});
+
+test('a long away board finds who has not loaded, or says that it could not', async ({
+  page,
+  school,
+}) => {
+  for (let count = 0; count < 51; count += 1) await file(school, await school.addStudent());
+  await signIn(page, school, school.admin, 'away');
+  await field(page, 'Name or NIS').fill('051');
+  await expect(text(page, 'Santri 051')).toBeVisible();
+  await page.context().setOffline(true);
+  await field(page, 'Name or NIS').fill('050');
+  await expect(text(page, 'Santri 050')).toBeVisible();
+  await expect(button(page, 'Retry')).toBeVisible();
+});
+
 test('closing the history’s filters clears them', async ({ page, school }) => {
   const student = await school.addStudent();
   await file(school, student);

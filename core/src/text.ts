@@ -12,6 +12,12 @@ export function searchWords(query: string): string[] {
   return foldText(query).split(' ').filter(Boolean);
 }
 
+/** Whether every word typed occurs in a text that is already folded. */
+export function searchTest(query: string): (folded: string) => boolean {
+  const words = searchWords(query);
+  return (folded) => words.every((word) => folded.includes(word));
+}
+
 /** Orders "7A" before "10A". */
 export function compareClasses(left: string, right: string): number {
   const padded = (name: string): string => name.replace(/\d+/g, (run) => run.padStart(6, '0'));

@@ -1,4 +1,4 @@
-import { foldText, searchWords } from '@pondok/core';
+import { foldText, searchTest } from '@pondok/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useField, type FieldProps } from '../../lib/forms';
@@ -31,7 +31,7 @@ export function StudentSheet({
       })),
     [students],
   );
-  const words = searchWords(search);
+  const isWanted = searchTest(search);
   const hasNoClasses = useHasNoClasses();
   return (
     <SearchSheet
@@ -40,7 +40,7 @@ export function StudentSheet({
       search={search}
       onSearch={setSearch}
       onClose={onClose}
-      items={index.filter(({ text }) => words.every((word) => text.includes(word)))}
+      items={index.filter(({ text }) => isWanted(text))}
       placeholder={hasNoClasses && <Empty text={t('class.noRoster')} />}
       renderItem={({ student }) => (
         <ListRow

@@ -1,7 +1,15 @@
-import { api, MAX_PAGE_SIZE, type PermitSummary } from '@pondok/core';
+import {
+  api,
+  MAX_PAGE_SIZE,
+  searchTest,
+  studentSearchText,
+  type AwayPermit,
+  type PermitFilters,
+  type PermitSummary,
+} from '@pondok/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { useAction, usePages, useReply } from './hooks';
+import { useAction, usePages, useReply, type Pages } from './hooks';
 
 /** The students of a class who are away now. */
 export function useAwayStudents(classGroup: string): ReadonlySet<string> {
@@ -14,6 +22,32 @@ export function useAwayStudents(classGroup: string): ReadonlySet<string> {
     if (hasMore && !error) loadMore();
   });
   return useMemo(() => new Set(items?.map(({ studentId }) => studentId)), [items]);
+}
+
+/**
+ * Who is away. A search narrows the loaded board on the device, so it needs no signal. Where the
+ * board is longer than what has loaded, the server's answer takes over once it comes.
+ */
+export function useAwayBoard(filters: Pick<PermitFilters, 'q' | 'classGroup'>): Pages<AwayPermit> {
+  const { q = '', classGroup } = filters;
+  const board = usePages(api.listAway);
+  const isFiltered = Boolean(q || classGroup);
+  const asksServer = isFiltered && board.hasMore;
+  const found = usePages(
+    api.listAway,
+    { query: filters },
+    { enabled: asksServer, fleeting: isFiltered },
+  );
+  const narrowed = useMemo(() => {
+    const isWanted = searchTest(q);
+    return board.items?.filter(
+      (permit) =>
+        (!classGroup || permit.classGroup === classGroup) &&
+        isWanted(studentSearchText(permit.studentName, permit.nis)),
+    );
+  }, [board.items, q, classGroup]);
+  if (!asksServer) return { ...board, items: narrowed };
+  return found.items ? found : { ...found, items: narrowed, hasMore: true };
 }
 
 export function usePermitSummary(studentId: string | undefined): UseQueryResult<PermitSummary> {

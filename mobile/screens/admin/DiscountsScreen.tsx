@@ -10,6 +10,7 @@ import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { ListRow } from '../../components/ui/ListRow';
 import { Sheet } from '../../components/ui/Sheet';
+import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useCheckedForm } from '../../lib/forms';
 import { useT } from '../../lib/i18n';
@@ -26,12 +27,31 @@ function DiscountSheet({
   const t = useT();
   const set = useAction(api.setDiscount);
   const end = useAction(api.endDiscount);
+  const [isEnding, setEnding] = useState(false);
   const { id, studentId, kind = 'percent', value, note = '' } = discount;
   const form = useCheckedForm(api.setDiscount.body, {
     defaults: { studentId, kind, value, note },
     onSubmit: (body) => set.mutateAsync({ body }).then(onClose),
   });
   const isPercent = useWatch({ control: form.control, name: 'kind' }) === 'percent';
+  // Asked in this sheet, since iOS shows one at a time.
+  if (id && isEnding) {
+    return (
+      <Sheet title={discount.studentName!} onClose={onClose}>
+        <Text>{t('discount.endQuestion')}</Text>
+        <Row>
+          <Button grow kind="outline" label={t('cancel')} onPress={() => setEnding(false)} />
+          <Button
+            grow
+            needsSignal
+            kind="danger"
+            label={t('discount.end')}
+            onPress={() => end.mutateAsync({ params: { id } }).then(onClose)}
+          />
+        </Row>
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={discount.studentName ?? t('discount.add')} onClose={onClose}>
       {!id && <StudentField form={form} name="studentId" label={t('student')} />}
@@ -59,7 +79,7 @@ function DiscountSheet({
           needsSignal
           kind="danger"
           label={t('discount.end')}
-          onPress={() => end.mutateAsync({ params: { id } }).then(onClose)}
+          onPress={() => setEnding(true)}
         />
       )}
     </Sheet>

@@ -4,14 +4,13 @@ import { useState, type ReactElement } from 'react';
 import { AwayRow, AwayTick } from '../../components/domain/permits/AwayRow';
 import { NewPermitButton } from '../../components/domain/permits/PermitButtons';
 import { PermitReturnSheet } from '../../components/domain/permits/PermitSheets';
-import { usePermitStudentFilters } from '../../components/domain/permits/usePermitStudentFilters';
+import { useStudentFilters } from '../../components/domain/useStudentFilters';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { Button } from '../../components/ui/Button';
 import { Column, Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useT } from '../../lib/i18n';
-import { usePages } from '../../lib/queries/hooks';
-import { useBulkReturn } from '../../lib/queries/permits';
+import { useAwayBoard, useBulkReturn } from '../../lib/queries/permits';
 import { useMay, useSchool } from '../../lib/store/account';
 import { toast } from '../../lib/store/overlays';
 import { useNow } from '../../lib/useNow';
@@ -60,18 +59,14 @@ function TickingBar({ listed, ticked, onChange }: TickingProps): ReactElement {
 }
 
 export function AwayBoardScreen(): ReactElement {
-  const [filters, header] = usePermitStudentFilters();
+  const [filters, header] = useStudentFilters();
   const t = useT();
   const now = useNow();
   const school = useSchool();
   const mayReturn = useMay(api.returnPermits);
   const [ticked, setTicked] = useState<ReadonlySet<string>>();
   const isFiltered = Boolean(filters.q || filters.classGroup);
-  const pages = usePages(
-    api.listAway,
-    { query: filters },
-    { fleeting: isFiltered, keepPrevious: true },
-  );
+  const pages = useAwayBoard(filters);
   const [withReturned, keep] = useSettledInPlace(
     pages.items,
     'expectedReturnAt',

@@ -10,13 +10,12 @@ import {
 import IconClockExclamation from '@tabler/icons-react-native/IconClockExclamation';
 import IconFileSpreadsheet from '@tabler/icons-react-native/IconFileSpreadsheet';
 import { useState, type ReactElement } from 'react';
-import { ClassFilter } from '../../components/domain/ClassFilter';
 import { BillPill } from '../../components/domain/bills/BillRows';
 import { FinanceSummary, PeriodFilter } from '../../components/domain/bills/FinanceSummary';
+import { useStudentFilters } from '../../components/domain/useStudentFilters';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
-import { SearchBox } from '../../components/ui/Input';
 import { ListRow } from '../../components/ui/ListRow';
 import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
@@ -60,8 +59,7 @@ export function FinanceScreen(): ReactElement {
   const t = useT();
   const go = useGo();
   const [month, setMonth] = useState<string | undefined>(monthAt(useSchool(), useNow()));
-  const [classGroup, setClassGroup] = useState<string>();
-  const [q, setSearch] = useState('');
+  const [{ q, classGroup }, studentFilters] = useStudentFilters();
   const scope = { month, classGroup };
   const pages = usePages(
     api.getFinanceRecap,
@@ -76,16 +74,20 @@ export function FinanceScreen(): ReactElement {
       header={
         <>
           <PeriodFilter month={month} onChange={setMonth} />
-          <ClassFilter value={classGroup} onChange={setClassGroup} />
-          {pages.first && <FinanceSummary totals={pages.first.totals} scope={scope} />}
-          <Button
-            kind="outline"
-            icon={IconClockExclamation}
-            label={t('arrears.byAge')}
-            onPress={() => go.to('Arrears')}
-          />
-          <Exports {...scope} />
-          <SearchBox label={t('students.search')} onSearch={setSearch} />
+          {studentFilters}
+          {/* A search's results come right under its box, clear of the keyboard. */}
+          {!q && (
+            <>
+              {pages.first && <FinanceSummary totals={pages.first.totals} scope={scope} />}
+              <Button
+                kind="outline"
+                icon={IconClockExclamation}
+                label={t('arrears.byAge')}
+                onPress={() => go.to('Arrears')}
+              />
+              <Exports {...scope} />
+            </>
+          )}
         </>
       }
       renderItem={({ studentId, studentName, billed, paid, outstanding, ...student }) => (

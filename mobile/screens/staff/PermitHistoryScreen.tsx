@@ -8,7 +8,7 @@ import {
 import IconFilter from '@tabler/icons-react-native/IconFilter';
 import { useState, type ReactElement } from 'react';
 import { PermitRow } from '../../components/domain/permits/PermitRow';
-import { usePermitStudentFilters } from '../../components/domain/permits/usePermitStudentFilters';
+import { useStudentFilters } from '../../components/domain/useStudentFilters';
 import { DateRangeFilter, type DateRange } from '../../components/forms/DateFields';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { Button } from '../../components/ui/Button';
@@ -22,7 +22,7 @@ export function PermitHistoryScreen(): ReactElement {
   const t = useT();
   const now = useNow();
   const language = useLanguage();
-  const [students, studentControls] = usePermitStudentFilters();
+  const [students, studentControls] = useStudentFilters();
   const [type, setType] = useState<PermitType | ''>('');
   const [status, setStatus] = useState<PermitStatus | ''>('');
   const [range, setRange] = useState<DateRange>({});

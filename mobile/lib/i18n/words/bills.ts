@@ -191,6 +191,10 @@ export const billsWords = {
   'discount.none': ['No discounts', 'Belum ada potongan'],
   'discount.add': ['Add a discount', 'Tambah potongan'],
   'discount.end': ['End this discount', 'Akhiri potongan'],
+  'discount.endQuestion': [
+    'End this discount? Tuition issued from now on is at the full amount. Bills already issued stay as they are.',
+    'Akhiri potongan ini? SPP yang diterbitkan mulai sekarang ditagih penuh. Tagihan yang sudah terbit tidak berubah.',
+  ],
   'discount.percent': ['Percent', 'Persen'],
   'discount.rupiah': ['Rupiah', 'Rupiah'],
   'discount.percentHint': [

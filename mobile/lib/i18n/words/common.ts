@@ -130,6 +130,7 @@ export const commonWords = {
   'students.add': ['Add student', 'Tambah santri'],
   'students.edit': ['Edit student', 'Ubah data santri'],
   'students.empty': ['No students yet', 'Belum ada santri'],
+  'students.nameOrNis': ['Name or NIS', 'Nama atau NIS'],
   'students.search': ['Search by name or NIS', 'Cari nama atau NIS'],
   'students.nis': ['NIS', 'NIS'],
   'students.gender': ['Gender', 'Jenis kelamin'],

@@ -127,7 +127,6 @@ export const permitsWords = {
     '{{done}} marked returned. {{n}} skipped: already closed, or not yet away at that time.',
     '{{done}} ditandai kembali. {{n}} dilewati: sudah ditutup, atau belum berangkat saat itu.',
   ],
-  'permit.search': ['Name or NIS', 'Nama atau NIS'],
   'permit.allTypes': ['All types', 'Semua jenis'],
   'permit.allStatuses': ['Any status', 'Semua status'],
   'permit.clearFilters': ['Clear filters', 'Hapus saringan'],
