@@ -10,7 +10,6 @@ import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { ListRow } from '../../components/ui/ListRow';
 import { Sheet } from '../../components/ui/Sheet';
-import { Row } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { useCheckedForm } from '../../lib/forms';
 import { useT } from '../../lib/i18n';
@@ -39,16 +38,14 @@ function DiscountSheet({
     return (
       <Sheet title={discount.studentName!} onClose={onClose}>
         <Text>{t('discount.endQuestion')}</Text>
-        <Row>
-          <Button grow kind="outline" label={t('cancel')} onPress={() => setEnding(false)} />
-          <Button
-            grow
-            needsSignal
-            kind="danger"
-            label={t('discount.end')}
-            onPress={() => end.mutateAsync({ params: { id } }).then(onClose)}
-          />
-        </Row>
+        <Button
+          needsSignal
+          kind="danger"
+          label={t('discount.end')}
+          onPress={() => end.mutateAsync({ params: { id } }).then(onClose)}
+        />
+        {/* Last, where a double tap lands. */}
+        <Button kind="outline" label={t('cancel')} onPress={() => setEnding(false)} />
       </Sheet>
     );
   }
